@@ -1,0 +1,1 @@
+"""The Nibblecrate HTTP API."""
