@@ -1,0 +1,57 @@
+"""Base class and field types that the schemas of every domain share."""
+
+from datetime import UTC, datetime
+from typing import Annotated, Any
+
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, EmailStr, Field, StringConstraints
+from pydantic.alias_generators import to_camel
+
+# Wide enough for any device clock, and far enough from the limits of `datetime` that date arithmetic cannot overflow.
+MIN_TIMESTAMP = datetime(1000, 1, 1, tzinfo=UTC)
+MAX_TIMESTAMP = datetime(9000, 1, 1, tzinfo=UTC)
+
+
+class ApiModel(BaseModel):
+    """A request or response body, with camelCase field names in JSON."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel, validate_by_name=True, serialize_by_alias=True, from_attributes=True
+    )
+
+
+def reject_nul_character(text: str) -> str:
+    """PostgreSQL cannot store U+0000. Pydantic itself rejects lone surrogates in a constrained string."""
+    if "\x00" in text:
+        raise ValueError("text must not contain the NUL character")
+    return text
+
+
+def convert_to_utc(timestamp: datetime) -> datetime:
+    if not MIN_TIMESTAMP <= timestamp <= MAX_TIMESTAMP:
+        raise ValueError(f"year must be between {MIN_TIMESTAMP.year} and {MAX_TIMESTAMP.year}")
+    return timestamp.astimezone(UTC)
+
+
+def create_omittable_field() -> Any:
+    """Declare a PATCH field that may be omitted but not null. Read it with `model_dump(exclude_unset=True)`."""
+    return Field(default_factory=lambda: None)
+
+
+def limit_text(*, max_length: int, min_length: int = 1) -> StringConstraints:
+    """Trim a string, then limit its length in Unicode code points."""
+    return StringConstraints(strip_whitespace=True, min_length=min_length, max_length=max_length)
+
+
+NO_NUL = AfterValidator(reject_nul_character)
+
+CatalogId = Annotated[str, StringConstraints(pattern=r"^[a-z0-9-]{1,64}$")]
+DisplayName = Annotated[str, limit_text(max_length=60), NO_NUL]
+Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Pin = Annotated[str, StringConstraints(pattern=r"^[0-9]{4}$")]
+Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
+TypedCode = Annotated[
+    str,
+    limit_text(min_length=0, max_length=2000),
+    NO_NUL,
+    Field(description="A code as it was typed or pasted: any case, with spaces or hyphens, or inside its link."),
+]
