@@ -1,6 +1,6 @@
 """Base class and field types that the schemas of every domain share."""
 
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from typing import Annotated, Any
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, EmailStr, Field, StringConstraints
@@ -9,6 +9,9 @@ from pydantic.alias_generators import to_camel
 # Wide enough for any device clock, and far enough from the limits of `datetime` that date arithmetic cannot overflow.
 MIN_TIMESTAMP = datetime(1000, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(9000, 1, 1, tzinfo=UTC)
+MIN_UTC_OFFSET = timedelta(hours=-12)
+MAX_UTC_OFFSET = timedelta(hours=14)
+MAX_DISPLAY_NAME_LENGTH = 60
 
 
 class ApiModel(BaseModel):
@@ -32,6 +35,10 @@ def convert_to_utc(timestamp: datetime) -> datetime:
     return timestamp.astimezone(UTC)
 
 
+def remove_duplicates(values: list[str]) -> list[str]:
+    return list(dict.fromkeys(values))
+
+
 def create_omittable_field() -> Any:
     """Declare a PATCH field that may be omitted but not null. Read it with `model_dump(exclude_unset=True)`."""
     return Field(default_factory=lambda: None)
@@ -42,11 +49,13 @@ def limit_text(*, max_length: int, min_length: int = 1) -> StringConstraints:
     return StringConstraints(strip_whitespace=True, min_length=min_length, max_length=max_length)
 
 
+NO_DUPLICATES = AfterValidator(remove_duplicates)
 NO_NUL = AfterValidator(reject_nul_character)
 
 CatalogId = Annotated[str, StringConstraints(pattern=r"^[a-z0-9-]{1,64}$")]
-DisplayName = Annotated[str, limit_text(max_length=60), NO_NUL]
+DisplayName = Annotated[str, limit_text(max_length=MAX_DISPLAY_NAME_LENGTH), NO_NUL]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
+FoodIds = Annotated[list[CatalogId], Field(max_length=1000), NO_DUPLICATES]
 Pin = Annotated[str, StringConstraints(pattern=r"^[0-9]{4}$")]
 Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 TypedCode = Annotated[
