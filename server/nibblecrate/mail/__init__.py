@@ -1,0 +1,1 @@
+"""The emails that the server sends, and their delivery."""
