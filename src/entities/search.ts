@@ -1,0 +1,66 @@
+import Fuse from 'fuse.js';
+
+import {getBadgeFood, type CatalogIndex} from './catalog';
+import {normalizeText} from './text';
+import type {Badge, Food} from './types';
+
+/** Returns the matches of `query`, best first, or every item when `query` is blank. */
+export type Search<T> = (query: string) => T[];
+
+/** Allows one wrong letter in four. */
+const FUZZY_THRESHOLD = 0.26;
+
+function removePluralSuffix(word: string): string {
+    if (word.length <= 3) {
+        return word;
+    }
+    return word
+        .replace(/ies$/, 'y')
+        .replace(/(o|ch|sh)es$/, '$1')
+        .replace(/([^s])s$/, '$1');
+}
+
+function normalizeTerm(text: string): string {
+    return normalizeText(text).split(' ').map(removePluralSuffix).join(' ');
+}
+
+/** Indexes `items` by their terms. Build it once for a list, not on each keystroke. */
+export function createSearch<T>(items: T[], getTerms: (item: T) => string[]): Search<T> {
+    const entries = items.flatMap(item => getTerms(item).map(term => ({item, term: normalizeTerm(term)})));
+    const fuse = new Fuse(entries, {keys: ['term'], threshold: FUZZY_THRESHOLD, ignoreLocation: true});
+
+    return query => {
+        const pattern = normalizeTerm(query);
+        if (pattern === '') {
+            return items;
+        }
+        // Fuse scores "pea" alike in "pea", "pear" and "chickpea", so literal matches are ranked here.
+        const literalMatches = entries.filter(({term}) => term.includes(pattern));
+        const matches =
+            literalMatches.length === 0
+                ? fuse.search(pattern).map(result => result.item)
+                : [
+                      ...literalMatches.filter(({term}) => term === pattern),
+                      ...literalMatches.filter(({term}) => term.startsWith(pattern)),
+                      ...literalMatches.filter(({term}) => term.includes(` ${pattern}`)),
+                      ...literalMatches,
+                  ];
+        return [...new Set(matches.map(({item}) => item))];
+    };
+}
+
+function getFoodTerms(food: Food): string[] {
+    return [food.name, ...food.aliases];
+}
+
+export function createFoodSearch(foods: Food[]): Search<Food> {
+    return createSearch(foods, getFoodTerms);
+}
+
+/** Searches `badges` by their own names and by the names and aliases of their foods. */
+export function createBadgeSearch(badges: Badge[], catalog: CatalogIndex): Search<Badge> {
+    return createSearch(badges, badge => {
+        const food = getBadgeFood(badge, catalog);
+        return food ? [...getFoodTerms(food), badge.name] : [badge.name];
+    });
+}
