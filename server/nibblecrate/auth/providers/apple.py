@@ -7,10 +7,11 @@ import jwt
 from pydantic import BaseModel
 
 from nibblecrate.auth.providers.errors import InvalidIdentityTokenError, ProviderUnavailableError
-from nibblecrate.auth.providers.identity import Provider, ProviderCredential, VerifiedIdentity
+from nibblecrate.auth.providers.identity import ProviderCredential, VerifiedIdentity
 from nibblecrate.auth.providers.oidc import IdTokenDecoder, check_nonce
 from nibblecrate.auth.providers.settings import ProviderSettings
 from nibblecrate.auth.providers.transport import parse_response, send_request
+from nibblecrate.enums import Provider
 from nibblecrate.links.settings import APP_ID
 
 ISSUER = "https://appleid.apple.com"

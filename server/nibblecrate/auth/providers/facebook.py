@@ -4,10 +4,11 @@ import httpx
 from pydantic import BaseModel
 
 from nibblecrate.auth.providers.errors import InvalidIdentityTokenError, ProviderUnavailableError
-from nibblecrate.auth.providers.identity import Provider, ProviderCredential, VerifiedIdentity
+from nibblecrate.auth.providers.identity import ProviderCredential, VerifiedIdentity
 from nibblecrate.auth.providers.oidc import IdTokenDecoder, check_nonce
 from nibblecrate.auth.providers.settings import ProviderSettings
 from nibblecrate.auth.providers.transport import ModelT, parse_response, send_request
+from nibblecrate.enums import Provider
 from nibblecrate.links.log_filter import install_query_string_filter
 
 ISSUER = "https://www.facebook.com"

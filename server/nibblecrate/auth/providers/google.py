@@ -1,6 +1,7 @@
-from nibblecrate.auth.providers.identity import Provider, ProviderCredential, VerifiedIdentity
+from nibblecrate.auth.providers.identity import ProviderCredential, VerifiedIdentity
 from nibblecrate.auth.providers.oidc import IdTokenClaims, IdTokenDecoder, check_nonce
 from nibblecrate.auth.providers.settings import ProviderSettings
+from nibblecrate.enums import Provider
 
 ISSUERS = ("https://accounts.google.com", "accounts.google.com")
 JWKS_URL = "https://www.googleapis.com/oauth2/v3/certs"

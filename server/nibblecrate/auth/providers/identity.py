@@ -1,15 +1,9 @@
 """The interface between sign-in and the identity providers."""
 
 from dataclasses import dataclass, field
-from enum import StrEnum
 from typing import Protocol
 
-
-class Provider(StrEnum):
-    APPLE = "apple"
-    GOOGLE = "google"
-    FACEBOOK = "facebook"
-    EMAIL = "email"
+from nibblecrate.enums import Provider
 
 
 @dataclass(frozen=True, kw_only=True)

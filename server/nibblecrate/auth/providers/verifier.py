@@ -9,8 +9,9 @@ from nibblecrate.auth.providers.apple import AppleVerifier
 from nibblecrate.auth.providers.errors import InvalidIdentityTokenError, ProviderUnavailableError
 from nibblecrate.auth.providers.facebook import FacebookVerifier
 from nibblecrate.auth.providers.google import GoogleVerifier
-from nibblecrate.auth.providers.identity import IdentityVerifier, Provider, ProviderCredential, VerifiedIdentity
+from nibblecrate.auth.providers.identity import IdentityVerifier, ProviderCredential, VerifiedIdentity
 from nibblecrate.auth.providers.settings import ProviderSettings
+from nibblecrate.enums import Provider
 
 logger = logging.getLogger(__name__)
 
