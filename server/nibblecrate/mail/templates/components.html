@@ -1,6 +1,7 @@
 {# Styles are inline and layout uses tables, because many mail clients drop style sheets. Classes apply dark mode. #}
 {% set title_font = "font-family: Fredoka, ui-rounded, Helvetica, Arial, sans-serif; font-weight: 600;" %}
 {% set text_font = "font-family: Nunito, ui-rounded, Helvetica, Arial, sans-serif;" %}
+{% set code_font = "font-family: ui-monospace, Menlo, Consolas, monospace; font-weight: 700;" %}
 
 {% macro paragraph(font_size=16) %}
 <p class="secondary" style="margin: 12px 0 0; color: #655C75; {{ text_font }} font-size: {{ font_size }}px; line-height: 1.45;">{{ caller() }}</p>
@@ -17,5 +18,5 @@
 {% endmacro %}
 
 {% macro code_box(code) %}
-<p class="background text border" translate="no" style="margin: 12px 0 0; padding: 12px 4px; border: 2px dashed #F0E4D2; border-radius: 18px; background-color: #FFF8EE; color: #2B2140; {{ title_font }} font-size: 24px; letter-spacing: 2px; -webkit-user-select: all; user-select: all;">{{ code }}</p>
+<p class="background text border" translate="no" style="margin: 12px 0 0; padding: 12px 4px; border: 2px dashed #F0E4D2; border-radius: 18px; background-color: #FFF8EE; color: #2B2140; {{ code_font }} font-size: 24px; letter-spacing: 2px; -webkit-user-select: all; user-select: all;">{{ code }}</p>
 {% endmacro %}
