@@ -32,8 +32,8 @@ export async function renderPicture({name, svg, isBadge}: ArtworkSource): Promis
     const colorImage = await rasterizeSvg(svg, COLOR_SIZE)
         .webp({quality: 85, alphaQuality: 80, smartSubsample: true})
         .toBuffer();
-    // The star chart shows its empty slots as gray stars.
-    const hasGrayCopy = isBadge || name === 'star';
+    // A custom food's badge falls back to its category's picture, and the star chart's empty slots are gray stars.
+    const hasGrayCopy = isBadge || name.startsWith('category-') || name === 'star';
     return {name, colorImage, grayImage: hasGrayCopy ? await renderGrayImage(colorImage) : null};
 }
 
