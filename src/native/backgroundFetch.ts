@@ -1,3 +1,4 @@
+import {AppRegistry, NativeModules, Platform} from 'react-native';
 import NativeBackgroundFetch from 'react-native-background-fetch';
 
 import type {BackgroundFetch} from '../services/device';
@@ -12,6 +13,11 @@ function handleConfigurationError(error: unknown): void {
     if (!hasErrorCode(error, 'configure')) {
         crashReporter.reportError(error);
     }
+}
+
+/** While the Android activity is paused, `fetch` settles only inside a headless task. See HeadlessFetchModule.kt. */
+function startHeadlessFetch(taskId: string): void {
+    NativeModules.HeadlessFetch.startTask(taskId);
 }
 
 export const backgroundFetch: BackgroundFetch = {
@@ -30,6 +36,7 @@ export const backgroundFetch: BackgroundFetch = {
         NativeBackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) =>
             timeout ? NativeBackgroundFetch.finish(taskId) : runTask(taskId),
         );
+        AppRegistry.registerHeadlessTask('HeadlessFetch', () => event => runTask(event.taskId));
         NativeBackgroundFetch.configure(
             {
                 minimumFetchInterval: FETCH_INTERVAL_MINUTES,
@@ -38,7 +45,7 @@ export const backgroundFetch: BackgroundFetch = {
                 startOnBoot: true,
                 stopOnTerminate: false,
             },
-            runTask,
+            Platform.OS === 'android' ? startHeadlessFetch : runTask,
             taskId => NativeBackgroundFetch.finish(taskId),
         ).catch(handleConfigurationError);
     },

@@ -1,0 +1,10 @@
+<!-- From Android 12, allowBackup="false" stops cloud backups but not transfers to another device. -->
+<data-extraction-rules>
+    <device-transfer>
+        <exclude domain="database" path="." />
+        <exclude domain="external" path="." />
+        <exclude domain="file" path="." />
+        <exclude domain="root" path="." />
+        <exclude domain="sharedpref" path="." />
+    </device-transfer>
+</data-extraction-rules>
