@@ -34,19 +34,26 @@ async function runWebFlow(nonce: string): Promise<AppleResponse> {
     return {identityToken, authorizationCode: code, nameParts: [user?.name?.firstName, user?.name?.lastName]};
 }
 
+/** The library puts the constant in the error's `code` on iOS and in its `message` on Android. */
+function isCancellation(error: unknown): boolean {
+    return Platform.OS === 'ios'
+        ? hasErrorCode(error, appleAuth.Error.CANCELED)
+        : error instanceof Error && error.message === appleAuthAndroid.Error.SIGNIN_CANCELLED;
+}
+
 /** The library sends Apple the SHA-256 of the nonce on both platforms. The server receives the raw value. */
 export async function requestAppleCredential(): Promise<ProviderCredential | null> {
-    const isIos = Platform.OS === 'ios';
+    const runFlow = Platform.OS === 'ios' ? runSystemFlow : runWebFlow;
     const nonce = createUuid();
     try {
-        const {identityToken, authorizationCode, nameParts} = await (isIos ? runSystemFlow(nonce) : runWebFlow(nonce));
+        const {identityToken, authorizationCode, nameParts} = await runFlow(nonce);
         if (!identityToken) {
             throw new Error('Apple sign-in returned no identityToken');
         }
         const displayName = nameParts.filter(Boolean).join(' ') || undefined;
         return {identityToken, nonce, authorizationCode: authorizationCode ?? undefined, displayName};
     } catch (error) {
-        if (hasErrorCode(error, isIos ? appleAuth.Error.CANCELED : appleAuthAndroid.Error.SIGNIN_CANCELLED)) {
+        if (isCancellation(error)) {
             return null;
         }
         throw error;
