@@ -37,13 +37,13 @@ export interface Ledger {
 /** Returns the award that the server will store for `operation`. */
 export function predictAward({awardId, fields}: CreateOperation, child: Child, userId: string): Award {
     const rarity = calculateRarity(awardId);
-    const baseAmount = convertAmount(fields.baseAmount, fields.currency, child.currency, 'up');
+    const amount = calculateAmount(fields.baseAmount, rarity);
     return {
         ...fields,
         id: awardId,
         childId: child.id,
-        baseAmount,
-        amount: calculateAmount(baseAmount, rarity, child.currency),
+        baseAmount: convertAmount(fields.baseAmount, fields.currency, child.currency, 'up'),
+        amount: convertAmount(amount, fields.currency, child.currency, 'up'),
         currency: child.currency,
         currencyEpoch: child.currencyEpoch,
         rarity,

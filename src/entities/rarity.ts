@@ -1,8 +1,7 @@
-import type {Currency, Rarity} from './types';
+import type {Rarity} from './types';
 
 export const RARITY_MULTIPLIERS: Record<Rarity, number> = {common: 1, rare: 2, superRare: 3};
 
-const MAX_AMOUNT: Record<Currency, number> = {points: 300, stars: 15};
 const SUPER_RARE_THRESHOLD = 3;
 const RARE_THRESHOLD = 15;
 
@@ -15,6 +14,7 @@ export function calculateRarity(awardId: string): Rarity {
     return roll < RARE_THRESHOLD ? 'rare' : 'common';
 }
 
-export function calculateAmount(baseAmount: number, rarity: Rarity, currency: Currency): number {
-    return Math.min(baseAmount * RARITY_MULTIPLIERS[rarity], MAX_AMOUNT[currency]);
+/** `MAX_BASE_AMOUNT` keeps the result within 300 points or 15 stars. */
+export function calculateAmount(baseAmount: number, rarity: Rarity): number {
+    return baseAmount * RARITY_MULTIPLIERS[rarity];
 }

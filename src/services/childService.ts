@@ -1,0 +1,76 @@
+import type {Child, Exclusions, HiddenItems, Schemas} from '../entities/types';
+import {Mutex} from './Mutex';
+import type {SessionManager} from './session/SessionManager';
+import type {UserSession} from './session/UserSession';
+import {applyChild, findRecord, removeChild} from './sync/serverState';
+
+export type NewChild = Omit<Schemas['ChildCreate'], 'id'>;
+export type ChildChanges = Schemas['ChildUpdate'];
+
+export interface ChildService {
+    createChild(newChild: NewChild): Promise<Child>;
+    /** Also sets exclusions and the clean plate and leaderboard switches. A change of currency sends the queue first. */
+    updateChild(childId: string, changes: ChildChanges): Promise<void>;
+    deleteChild(childId: string): Promise<void>;
+    /** Resolves to what `exclusions` would hide. Saves nothing. */
+    previewExclusions(childId: string, exclusions: Exclusions): Promise<HiddenItems>;
+    setTargetBadge(childId: string, badgeId: string | null): Promise<void>;
+    setFoodPinned(childId: string, foodId: string, isPinned: boolean): Promise<void>;
+}
+
+async function sendChildChanges(session: UserSession, childId: string, changes: ChildChanges): Promise<void> {
+    const cachedCurrency = findRecord(session.cache.state, childId)?.child.currency;
+    const isCurrencySwitch = changes.currency !== undefined && changes.currency !== cachedCurrency;
+    if (isCurrencySwitch) {
+        await session.flushQueue();
+    }
+    const child = await session.api.sendRequest(client =>
+        client.PATCH('/children/{id}', {params: {path: {id: childId}}, body: changes}),
+    );
+    await session.applyWriteResponse(state => applyChild(state, child));
+    if (isCurrencySwitch) {
+        await session.syncLoop.requestCycle();
+    }
+}
+
+export function createChildService(sessions: SessionManager): ChildService {
+    // Quick taps on switches and pins have to reach the server in order, each based on the result of the last.
+    const updateMutex = new Mutex();
+
+    async function updateChild(childId: string, changes: ChildChanges): Promise<void> {
+        const session = sessions.getSession();
+        await updateMutex.runExclusive(() => sendChildChanges(session, childId, changes));
+    }
+
+    return {
+        updateChild,
+        async createChild(newChild) {
+            const session = sessions.getSession();
+            const child = await session.requestIds.sendWithId(newChild, id =>
+                session.api.sendRequest(client => client.POST('/children', {body: {...newChild, id}})),
+            );
+            await session.applyWriteResponse(state => applyChild(state, child));
+            return child;
+        },
+        async deleteChild(childId) {
+            const session = sessions.getSession();
+            await session.api.sendRequest(client => client.DELETE('/children/{id}', {params: {path: {id: childId}}}));
+            await session.applyWriteResponse(state => removeChild(state, childId));
+        },
+        async previewExclusions(childId, exclusions) {
+            const {api} = sessions.getSession();
+            return api.sendRequest(client =>
+                client.POST('/children/{id}/exclusions/preview', {params: {path: {id: childId}}, body: exclusions}),
+            );
+        },
+        setTargetBadge: (childId, targetBadgeId) => updateChild(childId, {targetBadgeId}),
+        async setFoodPinned(childId, foodId, isPinned) {
+            const session = sessions.getSession();
+            await updateMutex.runExclusive(() => {
+                const currentIds = findRecord(session.cache.state, childId)?.child.pinnedFoodIds ?? [];
+                const otherIds = currentIds.filter(id => id !== foodId);
+                return sendChildChanges(session, childId, {pinnedFoodIds: isPinned ? [...otherIds, foodId] : otherIds});
+            });
+        },
+    };
+}

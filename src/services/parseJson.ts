@@ -1,0 +1,10 @@
+import type {z} from 'zod';
+
+/** Returns null when `text` is absent, is not JSON or does not match `schema`. */
+export function parseJson<T>(text: string | null | undefined, schema: z.ZodType<T>): T | null {
+    try {
+        return text ? schema.parse(JSON.parse(text)) : null;
+    } catch {
+        return null;
+    }
+}

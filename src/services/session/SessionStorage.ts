@@ -1,0 +1,77 @@
+import {z} from 'zod';
+
+import {NO_LOCKOUT} from '../../entities/pinLockout';
+import type {Schemas} from '../../entities/types';
+import type {SecureStorage} from '../device';
+import {SessionEndedError, StorageFullError} from '../errors';
+import {Mutex} from '../Mutex';
+import {parseJson} from '../parseJson';
+import {SESSION_KEY} from '../storage/storageKeys';
+
+const sessionRecordSchema = z.object({
+    sessionToken: z.string(),
+    /** The user at sign-in, shown until the cache or a pull has a newer one. */
+    user: z.object({
+        id: z.string(),
+        email: z.string().nullable(),
+        displayName: z.string(),
+        provider: z.enum(['apple', 'google', 'facebook', 'email']),
+        familyId: z.string(),
+        hasPin: z.boolean(),
+        createdAt: z.string(),
+    }),
+    childModeChildId: z.string().nullable(),
+    pinHash: z.object({salt: z.string(), digest: z.string()}).nullable(),
+    pinLockout: z.object({failureCount: z.number(), lockedUntil: z.number().nullable()}),
+    /** By reward id: the latest redemption request that is not known to have succeeded. */
+    redemptionAttempts: z.record(z.string(), z.object({id: z.string(), attemptedAt: z.number()})),
+});
+
+export type SessionRecord = z.infer<typeof sessionRecordSchema>;
+
+export function createSessionRecord({sessionToken, user}: Schemas['SessionRead']): SessionRecord {
+    return {sessionToken, user, childModeChildId: null, pinHash: null, pinLockout: NO_LOCKOUT, redemptionAttempts: {}};
+}
+
+export async function readSessionRecord(secureStorage: SecureStorage): Promise<SessionRecord | null> {
+    return parseJson(await secureStorage.getItem(SESSION_KEY), sessionRecordSchema);
+}
+
+export async function writeSessionRecord(secureStorage: SecureStorage, record: SessionRecord): Promise<void> {
+    try {
+        await secureStorage.setItem(SESSION_KEY, JSON.stringify(record));
+    } catch (error) {
+        throw new StorageFullError(error);
+    }
+}
+
+/** The keychain item of one session. The token and child mode share it, so neither can be restored without the other. */
+export class SessionStorage {
+    private readonly mutex = new Mutex();
+    private isClosed = false;
+
+    constructor(
+        private readonly secureStorage: SecureStorage,
+        public record: SessionRecord,
+        private readonly onChange: () => void,
+    ) {}
+
+    updateRecord(changes: Partial<SessionRecord>): Promise<void> {
+        return this.mutex.runExclusive(async () => {
+            if (this.isClosed) {
+                throw new SessionEndedError();
+            }
+            const record = {...this.record, ...changes};
+            await writeSessionRecord(this.secureStorage, record);
+            this.record = record;
+            this.onChange();
+        });
+    }
+
+    /** Resolves once earlier updates have finished. Later updates are rejected. */
+    close(): Promise<void> {
+        return this.mutex.runExclusive(async () => {
+            this.isClosed = true;
+        });
+    }
+}
