@@ -34,6 +34,7 @@ class OAuthErrorResponse(BaseModel):
 class AppleVerifier:
     def __init__(self, settings: ProviderSettings, http_client: httpx.AsyncClient, *, jwks_url: str = JWKS_URL) -> None:
         self._settings = settings
+        self._signing_key = jwt.Key.load(settings.apple_private_key.get_secret_value(), "ES256")
         self._http_client = http_client
         self._decoder = IdTokenDecoder(
             jwks_url=jwks_url, issuers=[ISSUER], audiences=[APP_ID, settings.apple_services_id]
@@ -93,7 +94,6 @@ class AppleVerifier:
                 "iat": issued_at,
                 "exp": issued_at + CLIENT_SECRET_LIFETIME,
             },
-            self._settings.apple_private_key.get_secret_value(),
-            algorithm="ES256",
+            self._signing_key,
             headers={"kid": self._settings.apple_key_id},
         )

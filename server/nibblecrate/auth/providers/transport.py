@@ -5,7 +5,7 @@ from typing import TypeVar
 import httpx
 from pydantic import BaseModel, ValidationError
 
-from nibblecrate.auth.providers.errors import ProviderUnavailableError
+from nibblecrate.auth.providers.errors import InvalidIdentityTokenError, ProviderUnavailableError
 
 PROVIDER_TIMEOUT_SECONDS = 4
 
@@ -23,6 +23,8 @@ async def send_request(
     """Return a 2xx response, or a 400 or 401 response, whose body says why the provider refused the request."""
     try:
         response = await http_client.request(method, url, params=params, data=data, timeout=PROVIDER_TIMEOUT_SECONDS)
+    except httpx.InvalidURL as error:
+        raise InvalidIdentityTokenError("identity_token is too long for a query string") from error
     except httpx.RequestError as error:
         raise ProviderUnavailableError(f"{method} {url} failed with {type(error).__name__}") from error
     if not response.is_success and response.status_code not in {httpx.codes.BAD_REQUEST, httpx.codes.UNAUTHORIZED}:
