@@ -107,7 +107,7 @@ def _read_orientation(image: Image.Image) -> object:
     """Return the EXIF orientation. Corrupt EXIF data counts as none, as it does in a photo viewer."""
     try:
         return image.getexif().get(ExifTags.Base.Orientation)
-    except (SyntaxError, ValueError, struct.error) as error:
+    except (IndexError, SyntaxError, ValueError, struct.error) as error:
         logger.info("Ignoring EXIF data that raised %s", type(error).__name__)
         return None
 
