@@ -91,7 +91,7 @@ export async function renderAppIcons(): Promise<OutputFile[]> {
     const squareLayout = {mascotSize: 76, backgroundRadius: 20};
     const roundLayout = {mascotSize: 68, backgroundRadius: 50};
     // Launchers may mask everything outside the central 66 dp circle of a 108 dp adaptive layer.
-    const adaptiveLayout = {mascotSize: 46};
+    const adaptiveLayout = {mascotSize: 50};
 
     const fileGroups = await Promise.all([
         renderIosIcon(mascot),

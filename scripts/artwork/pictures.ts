@@ -10,6 +10,8 @@ export const PICTURE_DIRECTORY = 'assets/badges';
 /** The crate reveal shows a picture at 128 points, which is 384 pixels on a 3x screen. */
 const COLOR_SIZE = 384;
 const GRAY_SIZE = 160;
+/** Inner-shadow filters discard edge anti-aliasing, and downscaling from a larger raster restores it. */
+const SUPERSAMPLED_SIZE = COLOR_SIZE * 2;
 /** The luminance that black and white map to. Both stay visible on light and dark surfaces. */
 const GRAY_RANGE = {minimum: 140, maximum: 232};
 
@@ -19,8 +21,8 @@ export interface Picture {
     grayImage: Buffer | null;
 }
 
-function renderGrayImage(colorImage: Buffer): Promise<Buffer> {
-    return sharp(colorImage)
+function renderGrayImage(raster: Buffer): Promise<Buffer> {
+    return sharp(raster)
         .resize(GRAY_SIZE)
         .grayscale()
         .linear((GRAY_RANGE.maximum - GRAY_RANGE.minimum) / 255, GRAY_RANGE.minimum)
@@ -29,12 +31,14 @@ function renderGrayImage(colorImage: Buffer): Promise<Buffer> {
 }
 
 export async function renderPicture({name, svg, isBadge}: ArtworkSource): Promise<Picture> {
-    const colorImage = await rasterizeSvg(svg, COLOR_SIZE)
+    const raster = await rasterizeSvg(svg, SUPERSAMPLED_SIZE).png().toBuffer();
+    const colorImage = await sharp(raster)
+        .resize(COLOR_SIZE)
         .webp({quality: 85, alphaQuality: 80, smartSubsample: true})
         .toBuffer();
     // A custom food's badge falls back to its category's picture, and the star chart's empty slots are gray stars.
     const hasGrayCopy = isBadge || name.startsWith('category-') || name === 'star';
-    return {name, colorImage, grayImage: hasGrayCopy ? await renderGrayImage(colorImage) : null};
+    return {name, colorImage, grayImage: hasGrayCopy ? await renderGrayImage(raster) : null};
 }
 
 function getColorPath(name: string): string {

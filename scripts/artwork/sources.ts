@@ -22,7 +22,7 @@ function getFluentSvg(emojiName: string): string {
     if (!emoji) {
         throw new Error(`emojiName "${emojiName}" is not in @iconify-json/fluent-emoji`);
     }
-    return buildSvg(VIEW_BOX_SIZE, VIEW_BOX_SIZE, emoji.body);
+    return buildSvg(emoji.width ?? VIEW_BOX_SIZE, emoji.height ?? VIEW_BOX_SIZE, emoji.body);
 }
 
 function loadFluentSources(group: keyof typeof fluentMapping): ArtworkSource[] {
