@@ -52,7 +52,7 @@ class FieldError(TypedDict):
     message: str
 
 
-@with_config(ConfigDict(alias_generator=to_camel, validate_by_name=True, serialize_by_alias=True))
+@with_config(ConfigDict(alias_generator=to_camel, validate_by_name=True))
 class ErrorDetails(TypedDict, total=False):
     """The values from which the app words its own message."""
 

@@ -1,7 +1,7 @@
 """Base class and field types that the schemas of every domain share."""
 
 from datetime import UTC, datetime, timedelta
-from typing import Annotated, Any
+from typing import Annotated, Any, TypeVar
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, EmailStr, Field, StringConstraints
 from pydantic.alias_generators import to_camel
@@ -17,9 +17,16 @@ MAX_DISPLAY_NAME_LENGTH = 60
 class ApiModel(BaseModel):
     """A request or response body, with camelCase field names in JSON."""
 
-    model_config = ConfigDict(
-        alias_generator=to_camel, validate_by_name=True, serialize_by_alias=True, from_attributes=True
-    )
+    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
+
+
+SchemaT = TypeVar("SchemaT", bound=ApiModel)
+
+
+def build_schema(schema_class: type[SchemaT], source: object, **overrides: object) -> SchemaT:
+    """Build `schema_class` from `overrides`, and from the attributes of `source` for its other fields."""
+    attributes = {name: getattr(source, name) for name in schema_class.model_fields if name not in overrides}
+    return schema_class.model_validate(attributes | overrides)
 
 
 def reject_nul_character(text: str) -> str:

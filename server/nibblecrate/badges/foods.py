@@ -1,0 +1,63 @@
+"""Foods that a family adds for its custom badges."""
+
+from collections import defaultdict
+from uuid import UUID, uuid4
+
+from sqlalchemy import select, union
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from nibblecrate.accounts.service import lock_family
+from nibblecrate.auth.sessions import Caller
+from nibblecrate.badges.models import FamilyBadge
+from nibblecrate.badges.schemas import FoodCreate
+from nibblecrate.catalog.models import Badge, Food
+from nibblecrate.catalog.service import validate_food_ids
+from nibblecrate.children.revisions import record_family_change
+from nibblecrate.database import count_rows
+from nibblecrate.errors import InvalidFieldError, LimitExceededError
+
+MAX_CUSTOM_FOODS_PER_FAMILY = 500
+
+
+async def load_custom_foods(*, session: AsyncSession, family_ids: set[UUID]) -> defaultdict[UUID, list[Food]]:
+    """Return, by family id, the custom foods that the family created or received with a badge."""
+    family_foods = union(
+        select(FamilyBadge.family_id, Badge.food_id).join(Badge).where(FamilyBadge.family_id.in_(family_ids)),
+        select(Food.creator_family_id, Food.id).where(Food.creator_family_id.in_(family_ids)),
+    ).subquery()
+    rows = await session.execute(
+        select(family_foods.c.family_id, Food)
+        .join(Food, Food.id == family_foods.c.food_id)
+        .where(Food.is_custom)
+        .order_by(Food.name, Food.id)
+    )
+    foods_by_family_id = defaultdict(list)
+    for family_id, food in rows:
+        foods_by_family_id[family_id].append(food)
+    return foods_by_family_id
+
+
+async def get_family_food(*, session: AsyncSession, family_id: UUID, food_id: str) -> Food:
+    food = await session.get(Food, food_id)
+    custom_foods = await load_custom_foods(session=session, family_ids={family_id})
+    if food is None or (food.is_custom and food not in custom_foods[family_id]):
+        raise InvalidFieldError(field="foodId", message=f"{food_id} is not in the family's catalog")
+    return food
+
+
+async def create_food(*, session: AsyncSession, caller: Caller, body: FoodCreate) -> Food:
+    """Create a custom food. A repeated `body` returns the stored food, so a retry adds no duplicate."""
+    await lock_family(session=session, family_id=caller.family_id)
+    values = body.model_dump() | {"creator_family_id": caller.family_id}
+    if stored_food := await session.scalar(select(Food).filter_by(**values)):
+        return stored_food
+    if await count_rows(session, Food.creator_family_id == caller.family_id) >= MAX_CUSTOM_FOODS_PER_FAMILY:
+        raise LimitExceededError(limit_name="customFoods", limit=MAX_CUSTOM_FOODS_PER_FAMILY)
+    # A family that receives this food does not receive other custom foods, so it could not resolve them.
+    await validate_food_ids(
+        session=session, field="containsFoodIds", food_ids=set(body.contains_food_ids), allow_custom=False
+    )
+    food = Food(id=str(uuid4()), image_name=f"category-{body.category}", is_custom=True, **values)
+    session.add(food)
+    await record_family_change(session=session, caller=caller)
+    return food

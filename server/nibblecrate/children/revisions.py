@@ -1,0 +1,47 @@
+"""A child's revision, which every write increments, and the event that makes its members pull."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Text, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from nibblecrate.auth.sessions import Caller
+from nibblecrate.children.models import Child, HistoryEntry
+from nibblecrate.enums import MembershipStatus
+from nibblecrate.live.events import SEPARATOR, EventType, build_notify_call, publish_event
+from nibblecrate.memberships.models import Membership
+
+
+def build_member_notify_call(child_id: UUID | ColumnElement[UUID]) -> ColumnElement[None]:
+    joined_member_ids = (
+        select(func.aggregate_strings(Membership.user_id.cast(Text), SEPARATOR))
+        .where(Membership.child_id == child_id, Membership.status == MembershipStatus.ACTIVE)
+        .scalar_subquery()
+    )
+    return build_notify_call(event_type=EventType.CHANGED, joined_recipient_ids=joined_member_ids)
+
+
+async def record_change(*, session: AsyncSession, child: Child, changed_entry: HistoryEntry | None = None) -> None:
+    """Increment the revision of `child` and notify its current members. The caller holds the row lock on `child`."""
+    child.revision += 1
+    if changed_entry is not None:
+        changed_entry.revision = child.revision
+    await session.execute(select(build_member_notify_call(child.id)))
+
+
+async def record_change_to_children(*, session: AsyncSession, condition: ColumnElement[bool]) -> Sequence[Child]:
+    """Lock the children that meet `condition`, in id order to prevent deadlocks, and record a change to each."""
+    result = await session.scalars(select(Child).where(condition).order_by(Child.id).with_for_update(key_share=True))
+    children = result.all()
+    for child in children:
+        child.revision += 1
+    child_ids = [child.id for child in children]
+    await session.execute(select(build_member_notify_call(Child.id.expression)).where(Child.id.in_(child_ids)))
+    return children
+
+
+async def record_family_change(*, session: AsyncSession, caller: Caller) -> Sequence[Child]:
+    """Record a change to the caller's family catalog, which decides what its children are offered."""
+    await publish_event(session=session, event_type=EventType.CHANGED, recipient_ids=[caller.user_id])
+    return await record_change_to_children(session=session, condition=Child.family_id == caller.family_id)
