@@ -1,3 +1,4 @@
+import struct
 from io import BytesIO
 
 import pytest
@@ -29,6 +30,9 @@ STORED_COLORS = {
     7: [YELLOW, GREEN, BLUE, RED],
     8: [BLUE, RED, YELLOW, GREEN],
 }
+
+# One directory entry: tag 274 (orientation), type 5 (rational), count 5, whose values run past the end.
+EXIF_WITH_TRUNCATED_ORIENTATION = b"Exif\0\0II*\0" + struct.pack("<IHHHIII", 8, 1, 274, 5, 5, 8, 0)
 
 
 def convert_image(image, image_format, **options):
@@ -155,10 +159,10 @@ def test_embedded_profile_is_converted_to_srgb(mode, image_format):
         pytest.param({"icc_profile": b"not a profile"}, id="ICC profile"),
         pytest.param({"exif": b"Exif\0\0not a TIFF header"}, id="EXIF header"),
         pytest.param({"exif": b"Exif\0\0II*\0\x08\0\0\0\x05\0"}, id="EXIF directory"),
-        pytest.param({"exif": b"Exif\0\0II*\0\x08\0\0\0\x01\0\x12\x01\x03\0" + bytes(12)}, id="empty orientation"),
+        pytest.param({"exif": EXIF_WITH_TRUNCATED_ORIENTATION}, id="EXIF value"),
     ],
 )
-@pytest.mark.filterwarnings("ignore:Corrupt EXIF data")  # Pillow warns about the input of this test.
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL.TiffImagePlugin")  # Pillow warns about corrupt EXIF data.
 def test_corrupt_metadata_is_ignored(image_format, metadata):
     badge = convert_image(build_quadrant_image(), image_format, **metadata)
 
