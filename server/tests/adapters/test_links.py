@@ -60,7 +60,7 @@ async def test_button_opens_the_same_link_in_the_app(url, expected_app_url):
         (SIGN_IN_URL, "7K3M9QXA"),
         (INVITATION_URL, "7K3M9QXA2B4C"),
         (BADGE_URL, "B8S50Z21"),
-        ("/links/badge?code=b8s50z21", "B8S50Z21"),
+        ("/links/badge?code=b8s5-oz2l.", "B8S50Z21"),
     ],
 )
 async def test_page_shows_the_code(url, expected_code):
