@@ -63,6 +63,11 @@ export class ApiClient {
         }
     }
 
+    /** Returns a client with the same token that `close` does not affect, for the requests that end a session. */
+    createDetachedClient(): ApiClient {
+        return new ApiClient(this.connection, this.authorization);
+    }
+
     /** Rejects every current and later request, so that no response outlives its session. */
     close(): void {
         this.isClosed = true;

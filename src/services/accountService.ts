@@ -16,7 +16,7 @@ export function createAccountService(sessions: SessionManager): AccountService {
         },
         async deleteAccount() {
             const session = sessions.getSession();
-            await session.api.sendRequest(client => client.DELETE('/account'));
+            await session.api.createDetachedClient().sendRequest(client => client.DELETE('/account'));
             await sessions.endSession(session, 'accountDeleted');
         },
     };

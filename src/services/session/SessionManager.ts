@@ -1,5 +1,4 @@
 import type {Schemas} from '../../entities/types';
-import {ApiClient} from '../ApiClient';
 import {SessionEndedError} from '../errors';
 import {Mutex} from '../Mutex';
 import {CACHE_ROOT_PREFIX, getCachePrefix, getQueuePrefix, SESSION_KEY} from '../storage/storageKeys';
@@ -58,10 +57,11 @@ export class SessionManager {
         });
     }
 
-    /** Does nothing when `session` has already ended. */
     endSession(session: UserSession, reason: EndReason): Promise<void> {
         return this.mutex.runExclusive(async () => {
-            if (session === this.currentSession) {
+            // A pull can receive its 401 before the response to the deletion arrives.
+            const isDeletionAfterExpiry = reason === 'accountDeleted' && this.currentSession === null;
+            if (session === this.currentSession || isDeletionAfterExpiry) {
                 await this.closeSession(session, reason);
             }
         });
@@ -108,13 +108,14 @@ export class SessionManager {
     }
 
     private async closeSession(session: UserSession, reason: EndReason): Promise<void> {
-        const {connection, device, store, reportError} = this.dependencies;
+        const {device, store, reportError} = this.dependencies;
         this.currentSession = null;
         await session.close();
         store.setState({...EMPTY_USER_STATE, sessionStatus: 'signedOut', hasSessionExpired: reason === 'expired'});
         if (reason === 'signedOut' || reason === 'renewed') {
             // Not awaited: signing out works without the server, where the token then expires unused.
-            new ApiClient(connection, {sessionToken: session.sessionStorage.record.sessionToken})
+            session.api
+                .createDetachedClient()
                 .sendRequest(client => client.POST('/auth/sign-out'))
                 .catch(reportError);
         }
