@@ -58,6 +58,7 @@ export async function restartApp(server, app) {
 }
 
 export async function setOnline(app, isOnline) {
+    await waitUntilIdle();
     app.device.connectivity.setValue(isOnline);
     await waitUntilIdle();
 }
