@@ -6,7 +6,7 @@ from random import Random
 from nibblecrate.enums import Allergen, Currency, Rating
 from nibblecrate.rewards.schemas import RewardImageName
 
-AVATAR_COLORS = ("#FF8A5B", "#4DB5FF", "#5CCB7A", "#FF7EB6", "#FFC93C", "#A98BFF")
+AVATAR_COLORS = ("#FFD3A8", "#C2E5FF", "#CDEFC0", "#DACBFF", "#FFE59A", "#FFD0E8", "#BFEFE6", "#FFC9C4")
 
 
 @dataclass(frozen=True)
