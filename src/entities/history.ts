@@ -33,13 +33,34 @@ function insertRows<T extends Row>(rows: T[], newRows: T[]): T[] {
     return newestRows.concat(rows.slice(rowIndex));
 }
 
-/** Replaces or inserts `changedRows` in `rows`, which stay newest first. Of two changes to one id, the later wins. */
+/** Counts by binary search the rows that were created at or after `time`. */
+function countRowsSince(rows: Row[], time: number): number {
+    let low = 0;
+    let high = rows.length;
+    while (low < high) {
+        const middle = Math.floor((low + high) / 2);
+        const row = rows[middle];
+        if (row && Date.parse(row.createdAt) >= time) {
+            low = middle + 1;
+        } else {
+            high = middle;
+        }
+    }
+    return low;
+}
+
+/**
+ * Replaces or inserts `changedRows` in `rows`, which stay newest first. Of two changes to one id, the later wins.
+ * `createdAt` never changes, so the rows that are older than every changed row are not read.
+ */
 export function mergeRows<T extends Row>(rows: T[], changedRows: T[]): T[] {
     if (changedRows.length === 0) {
         return rows;
     }
+    const oldestTime = changedRows.reduce((time, row) => Math.min(time, Date.parse(row.createdAt)), Infinity);
+    const affectedCount = countRowsSince(rows, oldestTime);
     const unmergedRows = new Map(changedRows.map(row => [row.id, row]));
-    const updatedRows = rows.map(row => {
+    const updatedRows = rows.slice(0, affectedCount).map(row => {
         const changedRow = unmergedRows.get(row.id);
         if (!changedRow) {
             return row;
@@ -47,5 +68,5 @@ export function mergeRows<T extends Row>(rows: T[], changedRows: T[]): T[] {
         unmergedRows.delete(row.id);
         return changedRow;
     });
-    return insertRows(updatedRows, [...unmergedRows.values()]);
+    return insertRows(updatedRows, [...unmergedRows.values()]).concat(rows.slice(affectedCount));
 }

@@ -1,5 +1,4 @@
 import type {CatalogIndex} from './catalog';
-import {RARITY_MULTIPLIERS} from './rarity';
 import type {Award, Currency, Rarity} from './types';
 
 export interface EarnedBadge {
@@ -22,66 +21,71 @@ export interface LedgerSummary {
     lastBaseAmount: number | null;
 }
 
-interface BadgeTally extends EarnedBadge {
+interface BadgeTally {
+    earned: EarnedBadge;
     sealedCount: number;
-    newestOpenedIndex: number;
 }
 
-/** Returns one tally a badge, in the order of each badge's first entry in `awards`. */
-function tallyBadges(awards: Award[]): BadgeTally[] {
-    const tallies = new Map<string, BadgeTally>();
-    awards.forEach(({badgeId, state, rarity}, index) => {
+interface LedgerTally extends Pick<LedgerSummary, 'sealedAwards' | 'earnedBadges'> {
+    /** By badge id, in the order of each badge's newest award. */
+    badgeTallies: Map<string, BadgeTally>;
+}
+
+/** Runs over the whole history after every change, so it makes one pass with one lookup an award. */
+function tallyAwards(awards: Award[]): LedgerTally {
+    const sealedAwards: Award[] = [];
+    const earnedBadges = new Map<string, EarnedBadge>();
+    const badgeTallies = new Map<string, BadgeTally>();
+    for (const award of awards) {
+        const {badgeId, state, rarity} = award;
         if (state === 'voided') {
-            return;
+            continue;
         }
-        let tally = tallies.get(badgeId);
+        let tally = badgeTallies.get(badgeId);
         if (!tally) {
-            tally = {badgeId, count: 0, bestRarity: 'common', sealedCount: 0, newestOpenedIndex: 0};
-            tallies.set(badgeId, tally);
+            tally = {earned: {badgeId, count: 0, bestRarity: 'common'}, sealedCount: 0};
+            badgeTallies.set(badgeId, tally);
         }
         if (state === 'sealed') {
             tally.sealedCount += 1;
-            return;
+            sealedAwards.push(award);
+            continue;
         }
-        if (tally.count === 0) {
-            tally.newestOpenedIndex = index;
+        const {earned} = tally;
+        earned.count += 1;
+        if (earned.count === 1) {
+            earnedBadges.set(badgeId, earned);
         }
-        tally.count += 1;
-        if (rarity !== 'common' && RARITY_MULTIPLIERS[rarity] > RARITY_MULTIPLIERS[tally.bestRarity]) {
-            tally.bestRarity = rarity;
-        }
-    });
-    return [...tallies.values()];
-}
-
-function countTries(tallies: BadgeTally[], catalog: CatalogIndex): Map<string, number> {
-    const tryCounts = new Map<string, number>();
-    for (const {badgeId, count, sealedCount} of tallies) {
-        const foodId = catalog.badgesById.get(badgeId)?.foodId;
-        if (foodId) {
-            tryCounts.set(foodId, (tryCounts.get(foodId) ?? 0) + count + sealedCount);
+        if (rarity !== 'common' && earned.bestRarity !== 'superRare') {
+            earned.bestRarity = rarity;
         }
     }
+    return {sealedAwards: sealedAwards.reverse(), earnedBadges, badgeTallies};
+}
+
+function countTries(badgeTallies: Map<string, BadgeTally>, catalog: CatalogIndex): Map<string, number> {
+    const tryCounts = new Map<string, number>();
+    badgeTallies.forEach(({earned, sealedCount}, badgeId) => {
+        const foodId = catalog.badgesById.get(badgeId)?.foodId;
+        if (foodId) {
+            tryCounts.set(foodId, (tryCounts.get(foodId) ?? 0) + earned.count + sealedCount);
+        }
+    });
     return tryCounts;
 }
 
 /** `awards` are newest first. */
 export function summarizeLedger(awards: Award[], currency: Currency, catalog: CatalogIndex): LedgerSummary {
-    const tallies = tallyBadges(awards);
-    const earnedTallies = tallies
-        .filter(tally => tally.count > 0)
-        .sort((first, second) => first.newestOpenedIndex - second.newestOpenedIndex);
+    const {sealedAwards, earnedBadges, badgeTallies} = tallyAwards(awards);
     // A quest crate has a base amount of 0.
     const lastManualAward = awards.find(
         award => award.state !== 'voided' && award.baseAmount > 0 && award.currency === currency,
     );
     return {
-        sealedAwards: awards.filter(award => award.state === 'sealed').reverse(),
-        earnedBadges: new Map(
-            earnedTallies.map(({badgeId, count, bestRarity}) => [badgeId, {badgeId, count, bestRarity}]),
-        ),
-        recentBadgeIds: tallies.map(tally => tally.badgeId),
-        tryCounts: countTries(tallies, catalog),
+        sealedAwards,
+        earnedBadges,
+        recentBadgeIds: [...badgeTallies.keys()],
+        tryCounts: countTries(badgeTallies, catalog),
         lastBaseAmount: lastManualAward?.baseAmount ?? null,
     };
 }

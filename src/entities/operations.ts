@@ -84,16 +84,22 @@ function applyToAward(child: Child, award: Award, operation: Operation): {child:
     return {child, award};
 }
 
+function findAwards(awards: Award[], awardIds: Set<string>): Map<string, Award> {
+    const awardsById = new Map<string, Award>();
+    for (const award of awards) {
+        if (awardIds.has(award.id)) {
+            awardsById.set(award.id, award);
+        }
+    }
+    return awardsById;
+}
+
 /**
  * Returns `ledger` as it will be once the server has accepted the `operations` of `userId`. An operation whose effect
  * is already in `ledger`, or that the server will refuse, changes nothing.
  */
 export function applyOperations(ledger: Ledger, operations: Operation[], userId: string): Ledger {
-    if (operations.length === 0) {
-        return ledger;
-    }
-    const awardIds = new Set(operations.map(operation => operation.awardId));
-    const awardsById = new Map(ledger.awards.filter(award => awardIds.has(award.id)).map(award => [award.id, award]));
+    const awardsById = findAwards(ledger.awards, new Set(operations.map(operation => operation.awardId)));
     let {child} = ledger;
     for (const operation of operations) {
         const award = awardsById.get(operation.awardId);

@@ -24,10 +24,24 @@ function normalizeTerm(text: string): string {
     return normalizeText(text).split(' ').map(removePluralSuffix).join(' ');
 }
 
+/**
+ * Fuse is too slow to score the whole catalogue on a keystroke. With at most N wrong letters, one of N + 1 segments of
+ * `pattern` is still spelled correctly, so only the terms that contain a segment can match.
+ */
+function findFuzzyMatches<Entry extends {term: string}>(entries: Entry[], pattern: string): Entry[] {
+    const segmentCount = Math.floor(pattern.length * FUZZY_THRESHOLD) + 1;
+    const getBoundary = (index: number): number => Math.round((index * pattern.length) / segmentCount);
+    const segments = Array.from({length: segmentCount}, (_item, index) =>
+        pattern.slice(getBoundary(index), getBoundary(index + 1)),
+    );
+    const candidates = entries.filter(({term}) => segments.some(segment => term.includes(segment)));
+    const fuse = new Fuse(candidates, {keys: ['term'], threshold: FUZZY_THRESHOLD, ignoreLocation: true});
+    return fuse.search(pattern).map(result => result.item);
+}
+
 /** Indexes `items` by their terms. Build it once for a list, not on each keystroke. */
 export function createSearch<T>(items: T[], getTerms: (item: T) => string[]): Search<T> {
     const entries = items.flatMap(item => getTerms(item).map(term => ({item, term: normalizeTerm(term)})));
-    const fuse = new Fuse(entries, {keys: ['term'], threshold: FUZZY_THRESHOLD, ignoreLocation: true});
 
     return query => {
         const pattern = normalizeTerm(query);
@@ -38,7 +52,7 @@ export function createSearch<T>(items: T[], getTerms: (item: T) => string[]): Se
         const literalMatches = entries.filter(({term}) => term.includes(pattern));
         const matches =
             literalMatches.length === 0
-                ? fuse.search(pattern).map(result => result.item)
+                ? findFuzzyMatches(entries, pattern)
                 : [
                       ...literalMatches.filter(({term}) => term === pattern),
                       ...literalMatches.filter(({term}) => term.startsWith(pattern)),

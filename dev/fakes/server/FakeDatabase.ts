@@ -53,6 +53,16 @@ export class FakeDatabase {
     readonly sentNotificationIds = new Set<string>();
 
     private codeCount = 0;
+    private readonly catalogVersions: string[] = [];
+
+    /** Tests change `catalog` in place, so its content decides the ETag. */
+    getCatalogEtag(): string {
+        const content = JSON.stringify(this.catalog);
+        if (!this.catalogVersions.includes(content)) {
+            this.catalogVersions.push(content);
+        }
+        return `"${this.catalogVersions.indexOf(content)}"`;
+    }
 
     createCode(length: number): string {
         this.codeCount += 1;

@@ -93,6 +93,9 @@ export class UserStateBuilder {
 
     private applyToRecord(record: ChildRecord, allOperations: Operation[], userId: string): ChildRecord {
         const operations = allOperations.filter(operation => operation.childId === record.child.id);
+        if (operations.length === 0) {
+            return record;
+        }
         const {child, awards} = this.ledgerMemo.getValue(record.child, [record.history.awards, ...operations], () =>
             applyOperations({child: record.child, awards: record.history.awards}, operations, userId),
         );

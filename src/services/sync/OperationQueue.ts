@@ -85,6 +85,9 @@ export class OperationQueue {
             const keptIds = new Set(entries.map(entry => entry.id));
             const changedEntries = entries.filter(entry => !previousEntries.has(entry));
             const removedEntries = this.entries.filter(entry => !keptIds.has(entry.id));
+            if (changedEntries.length === 0 && removedEntries.length === 0) {
+                return;
+            }
             await this.namespace.writeEntries(changedEntries.map(entry => [String(entry.id), JSON.stringify(entry)]));
             await this.namespace.removeKeys(removedEntries.map(entry => String(entry.id)));
             this.entries = entries;

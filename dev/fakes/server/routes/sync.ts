@@ -1,6 +1,3 @@
-import {sha256} from '@noble/hashes/sha2.js';
-import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
-
 import {canManageChild} from '../../../../src/entities/permissions';
 import type {Child, CustomBadge, Membership, User} from '../../../../src/entities/types';
 import type {FakeDatabase} from '../FakeDatabase';
@@ -35,7 +32,7 @@ export const syncRoutes = [
         const children = database.children.filter(({id}) => isVisible(id)).map(({id}) => database.readChild(id, user));
         return {
             user,
-            catalogEtag: bytesToHex(sha256(utf8ToBytes(JSON.stringify(database.catalog)))),
+            catalogEtag: database.getCatalogEtag(),
             children,
             rewards: database.rewards.filter(({childId}) => isVisible(childId)),
             memberships: children.flatMap(child => listMemberships(database, child)),
