@@ -1,0 +1,13 @@
+import type {ExposureLevel, Rarity, Rating} from '../types';
+
+export const EXPOSURE_LABELS: Record<ExposureLevel, string> = {
+    looked: 'Looked',
+    smelled: 'Smelled',
+    touched: 'Touched',
+    tasted: 'Tasted',
+    ate: 'Ate',
+};
+
+export const RATING_LABELS: Record<Rating, string> = {liked: 'Liked it', neutral: 'It was OK', disliked: 'Not yet'};
+
+export const RARITY_LABELS: Record<Rarity, string> = {common: 'Common', rare: 'Rare', superRare: 'Super rare'};

@@ -1,0 +1,18 @@
+import {z} from 'zod';
+
+/** Reads digits as people type them, such as " 1,500". Returns NaN for anything else, a decimal comma included. */
+function parseWholeNumber(text: string): number {
+    const digits = text
+        .normalize('NFKC')
+        .trim()
+        .replace(/[, ](?=\d{3}$)/, '');
+    return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}
+
+/** Returns the schema of a text field that holds a whole number from `minimum` to `maximum`. */
+export function createWholeNumberSchema(minimum: number, maximum: number, message: string): z.ZodType<number, string> {
+    return z
+        .string()
+        .transform(parseWholeNumber)
+        .refine(value => value >= minimum && value <= maximum, message);
+}
