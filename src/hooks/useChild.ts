@@ -1,0 +1,17 @@
+import type {History} from '../entities/history';
+import type {LedgerSummary} from '../entities/ledgerSummary';
+import type {Child} from '../entities/types';
+import {selectChild, selectHistory, selectLedgerSummary} from '../services/store/selectors';
+import {useAppState, useRequiredState} from './useApp';
+
+export function useChild(childId: string): Child {
+    return useRequiredState(state => selectChild(state, childId), `child with id ${childId}`);
+}
+
+export function useHistory(childId: string): History {
+    return useAppState(state => selectHistory(state, childId));
+}
+
+export function useLedgerSummary(childId: string): LedgerSummary {
+    return useAppState(state => selectLedgerSummary(state, childId));
+}
