@@ -1,0 +1,17 @@
+import {useEffect, useReducer} from 'react';
+import {useAppState} from '../../hooks/useApp';
+
+/** Counts down the seconds left of a PIN lockout. Returns 0 when there is none. */
+export function useLockoutSeconds(): number {
+    const lockedUntil = useAppState(state => state.pinLockedUntil) ?? 0;
+    const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+    const secondsLeft = Math.max(0, Math.ceil((lockedUntil - Date.now()) / 1000));
+    const isLocked = secondsLeft > 0;
+
+    useEffect(() => {
+        const timer = isLocked ? setInterval(forceRender, 1000) : undefined;
+        return () => clearInterval(timer);
+    }, [isLocked]);
+
+    return secondsLeft;
+}
