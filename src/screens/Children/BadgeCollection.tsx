@@ -1,0 +1,66 @@
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {BadgeGrid} from '../../components/badges/BadgeGrid';
+import {BadgeTile, TARGET_TAG} from '../../components/badges/BadgeTile';
+import {CountedProgress} from '../../components/CountedProgress';
+import type {TagContent} from '../../components/Tag';
+import {groupBadges} from '../../entities/badgeSections';
+import {RARITY_LABELS} from '../../entities/diary/labels';
+import type {Badge} from '../../entities/types';
+import {listGridBadges} from '../../entities/visibility';
+import {formatCount} from '../../entities/wording';
+import {useCatalog} from '../../hooks/useApp';
+import {useLedgerSummary} from '../../hooks/useChild';
+import {useNavigation} from '../../hooks/useNavigation';
+import {useNow} from '../../hooks/useNow';
+import {layout} from '../../styles/layout';
+import type {SectionProps} from './SectionProps';
+
+/** Earned badges lead each section in color; the rest are gray. */
+export function BadgeCollection({child, header}: SectionProps) {
+    const {openScreen} = useNavigation();
+    const catalog = useCatalog();
+    const summary = useLedgerSummary(child.id);
+    const now = useNow();
+
+    const sections = useMemo(() => {
+        const badges = listGridBadges(child, catalog, summary, now);
+        const earnedBadges = badges.filter(badge => summary.earnedBadges.has(badge.id));
+        return groupBadges([...new Set([...earnedBadges, ...badges])], catalog);
+    }, [child, catalog, summary, now]);
+
+    function renderTile(badge: Badge) {
+        const earned = summary.earnedBadges.get(badge.id);
+        const countTag: TagContent | undefined =
+            earned && earned.count > 1 ? {label: String(earned.count), color: 'crate'} : undefined;
+        return (
+            <BadgeTile
+                badge={badge}
+                isEarned={earned !== undefined}
+                rarity={earned?.bestRarity}
+                tag={badge.id === child.targetBadgeId ? TARGET_TAG : countTag}
+                status={
+                    earned
+                        ? `earned ${formatCount(earned.count, 'time')}, ${RARITY_LABELS[earned.bestRarity]}`
+                        : 'not earned yet'
+                }
+                onPress={() => openScreen('Badges/Show', {badgeId: badge.id, childId: child.id})}
+            />
+        );
+    }
+
+    return (
+        <BadgeGrid
+            header={<View style={layout.listHeader}>{header}</View>}
+            sections={sections}
+            renderTile={renderTile}
+            renderTitleAccessory={({title, badges}) => (
+                <CountedProgress
+                    label={title}
+                    value={badges.filter(badge => summary.earnedBadges.has(badge.id)).length}
+                    maximum={badges.length}
+                />
+            )}
+        />
+    );
+}
