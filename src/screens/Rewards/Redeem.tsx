@@ -1,0 +1,50 @@
+import {useState} from 'react';
+import {NewPinPrompt} from '../../components/pin/NewPinPrompt';
+import {PinPrompt} from '../../components/pin/PinPrompt';
+import {useServices, useUser} from '../../hooks/useApp';
+import {useChild} from '../../hooks/useChild';
+import {useFeedback} from '../../hooks/useFeedback';
+import {useCloseButton, useScreenTitle} from '../../hooks/useScreen';
+import type {RouteProps} from '../../navigation/routeProps';
+import {hasErrorCode} from '../../services/errors';
+import {Celebration} from './Celebration';
+import {RedemptionQuote} from './RedemptionQuote';
+import {useReward} from './useReward';
+
+export function RedeemReward({childId, rewardId}: RouteProps['Rewards/Redeem']) {
+    const services = useServices();
+    const playFeedback = useFeedback();
+    const {hasPin} = useUser();
+    const child = useChild(childId);
+    const reward = useReward(childId, rewardId);
+    // A change of cost replaces this only after a refusal that says so, never silently between two digits.
+    const [quotedCost, setQuotedCost] = useState(reward.cost);
+    const [isRedeemed, setIsRedeemed] = useState(false);
+    useCloseButton(isRedeemed);
+    useScreenTitle(isRedeemed ? 'Well earned' : undefined);
+
+    async function redeemReward(pin: string) {
+        try {
+            await services.rewards.redeemReward({...reward, cost: quotedCost}, pin);
+        } catch (error) {
+            if (hasErrorCode(error, 'costChanged')) {
+                setQuotedCost(error.details.currentCost ?? reward.cost);
+            }
+            throw error;
+        }
+        playFeedback('success', 'celebrate');
+        setIsRedeemed(true);
+    }
+
+    if (isRedeemed) {
+        return <Celebration reward={reward} child={child} />;
+    }
+    if (!hasPin) {
+        return <NewPinPrompt title="First, choose a PIN" onSubmit={pin => services.pin.createPin(pin)} />;
+    }
+    return (
+        <PinPrompt onSubmit={redeemReward}>
+            <RedemptionQuote reward={reward} child={child} cost={quotedCost} />
+        </PinPrompt>
+    );
+}

@@ -1,0 +1,80 @@
+import {useTheme} from '@rneui/themed';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {View} from 'react-native';
+import {Amount} from '../../components/Amount';
+import {Card} from '../../components/Card';
+import {PictureSquare} from '../../components/PictureSquare';
+import {ProgressBar} from '../../components/ProgressBar';
+import {MAX_COUNTABLE_STARS, StarRows} from '../../components/StarRows';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {formatAmount} from '../../entities/currency';
+import {canManageChild} from '../../entities/permissions';
+import type {Child, Reward} from '../../entities/types';
+import {useNavigation} from '../../hooks/useNavigation';
+import {useIsNarrowScreen} from '../../hooks/useScreenSize';
+import {layout} from '../../styles/layout';
+import {brandColors} from '../../styles/tokens';
+import {RedeemButton} from './RedeemButton';
+
+interface Props {
+    reward: Reward;
+    child: Child;
+}
+
+function SavingsProgress({reward, child}: Props) {
+    if (child.currency === 'stars' && reward.cost <= MAX_COUNTABLE_STARS) {
+        return <StarRows earnedCount={child.balance} slotCount={reward.cost} size={18} />;
+    }
+    return (
+        child.balance < reward.cost && (
+            <ProgressBar
+                label={`Saved for ${reward.title}`}
+                value={child.balance}
+                maximum={reward.cost}
+                color={brandColors.accent}
+            />
+        )
+    );
+}
+
+export function RewardCard({reward, child, canEdit}: Props & {canEdit: boolean}) {
+    const {colors} = useTheme().theme;
+    const {openScreen} = useNavigation();
+    const isOneRow = !useIsNarrowScreen();
+    const summaryStyle = [layout.row, isOneRow && layout.fill];
+
+    const summary = (
+        <>
+            <PictureSquare imageName={reward.imageName} size={60} />
+            <View style={layout.fill}>
+                <View style={layout.tightRow}>
+                    <Text variant="heading" style={layout.shrink}>
+                        {reward.title}
+                    </Text>
+                    {canEdit && <Pencil size={14} color={colors.textSecondary} />}
+                </View>
+                <View style={layout.tightRow}>
+                    <Amount amount={reward.cost} currency={child.currency} variant="subheading" />
+                    <SavingsProgress reward={reward} child={child} />
+                </View>
+            </View>
+        </>
+    );
+
+    return (
+        <Card style={isOneRow && layout.row}>
+            {canEdit ? (
+                <Touchable
+                    aria-label={`Edit ${reward.title}, ${formatAmount(reward.cost, child.currency)}`}
+                    onPress={() => openScreen('Rewards/Edit', {childId: child.id, rewardId: reward.id})}
+                    style={summaryStyle}>
+                    {summary}
+                </Touchable>
+            ) : (
+                <View style={summaryStyle}>{summary}</View>
+            )}
+            {canManageChild(child) && <RedeemButton reward={reward} child={child} />}
+        </Card>
+    );
+}
