@@ -1,0 +1,34 @@
+import {InitialsAvatar} from '../../components/InitialsAvatar';
+import {RowContent} from '../../components/RowContent';
+import {TextButton} from '../../components/TextButton';
+import {canRevokeMembership} from '../../entities/permissions';
+import type {Child, Membership} from '../../entities/types';
+import {joinCaption} from '../../entities/wording';
+import {useServices, useUser} from '../../hooks/useApp';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
+import {ROLE_DETAILS} from './roles';
+
+export function MemberRow({member, child}: {member: Membership; child: Child}) {
+    const {memberships} = useServices();
+    const runIfConfirmed = useConfirmedAction();
+    const isCurrentUser = useUser().id === member.userId;
+    const name = member.displayName ?? 'Member';
+
+    function revokeMember() {
+        const message = `They'll lose access to ${child.name} straight away. What they logged stays in the diary.`;
+        return runIfConfirmed({title: `Remove ${name}?`, message, confirmLabel: 'Remove'}, () =>
+            memberships.revokeMembership(member),
+        );
+    }
+
+    return (
+        <RowContent
+            title={isCurrentUser ? `${name} (you)` : name}
+            subtitle={joinCaption([member.isFamilyOwner ? 'Parent' : ROLE_DETAILS[member.role].label, member.email])}
+            leading={<InitialsAvatar name={name} size={44} />}>
+            {!isCurrentUser && canRevokeMembership(child, member) && (
+                <TextButton label="Remove" accessibilityLabel={`Remove ${name}`} isDestructive onPress={revokeMember} />
+            )}
+        </RowContent>
+    );
+}
