@@ -84,9 +84,7 @@ export interface PickedImage {
 }
 
 export type ImagePickerResult =
-    | {status: 'picked'; image: PickedImage}
-    | {status: 'canceled'}
-    | {status: 'permissionDenied'};
+    {status: 'picked'; image: PickedImage} | {status: 'canceled'} | {status: 'permissionDenied'};
 
 export interface ImagePicker {
     pickSquareImage(source: ImageSource): Promise<ImagePickerResult>;
