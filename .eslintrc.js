@@ -38,7 +38,7 @@ function restrictImports(files, upperLayers) {
 module.exports = {
     root: true,
     extends: '@react-native',
-    ignorePatterns: ['build/', 'server/', 'src/generated/', 'vendor/'],
+    ignorePatterns: ['build/', '/server/', 'src/generated/', 'vendor/'],
     overrides: [
         {
             files: ['*.ts', '*.tsx'],
