@@ -46,3 +46,16 @@ test('a query without accents finds a name with them', () => {
 test('the name of a missing food does not find similar names', () => {
     expect(searchNames(['Pear', 'Peas', 'Chestnut', 'Coconut'], 'peanuts')).toEqual([]);
 });
+
+test('ranks a name ahead of an alias', () => {
+    const searchFoods = createFoodSearch([
+        buildFood({name: 'Pepper', aliases: ['capsicum']}),
+        buildFood({name: 'Carrot'}),
+    ]);
+
+    expect(searchFoods('ca')).toMatchObject([{name: 'Carrot'}, {name: 'Pepper'}]);
+});
+
+test('of two equally close names, ranks the one with the same first letter ahead', () => {
+    expect(searchNames(['Kale', 'Apple'], 'aple')).toEqual(['Apple', 'Kale']);
+});

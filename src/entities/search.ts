@@ -24,6 +24,10 @@ function normalizeTerm(text: string): string {
     return normalizeText(text).split(' ').map(removePluralSuffix).join(' ');
 }
 
+function moveToFront<T>(items: T[], isPreferred: (item: T) => boolean): T[] {
+    return [...items.filter(isPreferred), ...items.filter(item => !isPreferred(item))];
+}
+
 /**
  * Fuse is too slow to score the whole catalogue on a keystroke. With at most N wrong letters, one of N + 1 segments of
  * `pattern` is still spelled correctly, so only the terms that contain a segment can match.
@@ -34,14 +38,23 @@ function findFuzzyMatches<Entry extends {term: string}>(entries: Entry[], patter
     const segments = Array.from({length: segmentCount}, (_item, index) =>
         pattern.slice(getBoundary(index), getBoundary(index + 1)),
     );
-    const candidates = entries.filter(({term}) => segments.some(segment => term.includes(segment)));
+    // Fuse breaks ties by index, and a misspelling usually has the right first letter.
+    const candidates = moveToFront(
+        entries.filter(({term}) => segments.some(segment => term.includes(segment))),
+        ({term}) => term[0] === pattern[0],
+    );
     const fuse = new Fuse(candidates, {keys: ['term'], threshold: FUZZY_THRESHOLD, ignoreLocation: true});
     return fuse.search(pattern).map(result => result.item);
 }
 
-/** Indexes `items` by their terms. Build it once for a list, not on each keystroke. */
+/** Indexes `items` by their terms, of which the first is the name. Build it once for a list, not on each keystroke. */
 export function createSearch<T>(items: T[], getTerms: (item: T) => string[]): Search<T> {
-    const entries = items.flatMap(item => getTerms(item).map(term => ({item, term: normalizeTerm(term)})));
+    const entries = moveToFront(
+        items.flatMap(item =>
+            getTerms(item).map((term, index) => ({item, term: normalizeTerm(term), isName: index === 0})),
+        ),
+        entry => entry.isName,
+    );
 
     return query => {
         const pattern = normalizeTerm(query);
