@@ -5,6 +5,7 @@ import {
     createCarrotAward,
     listStoredKeys,
     recordValues,
+    restartApp,
     setOnline,
     setUpFamily,
     signIn,
@@ -27,6 +28,20 @@ async function setUpExpiredSessionWithQueuedAward() {
     family.server.network.requests.length = 0;
     return family;
 }
+
+test('a session that was unreadable in the background is restored in the foreground', async () => {
+    const {server, app} = await setUpFamily();
+    app.device.crashReporter.reportError = jest.fn();
+    app.device.appLifecycle.setValue(false);
+    jest.spyOn(app.device.secureStorage, 'getItem').mockRejectedValueOnce(new Error('keychain is locked'));
+    const restartedApp = await restartApp(server, app);
+    const statuses = recordValues(restartedApp, state => state.sessionStatus);
+
+    app.device.appLifecycle.setValue(true);
+    await waitUntilIdle();
+
+    expect(statuses).toEqual(['signedOut', 'signedIn']);
+});
 
 describe('signing in', () => {
     test('a cancelled provider flow sends no request', async () => {

@@ -15,6 +15,7 @@ export class SessionManager {
     currentSession: UserSession | null = null;
 
     private isForeground = true;
+    private hasRestoreFailed = false;
     private readonly mutex = new Mutex();
 
     constructor(private readonly dependencies: SessionDependencies) {}
@@ -29,13 +30,15 @@ export class SessionManager {
     restoreSession(): Promise<void> {
         const {device, store, reportError} = this.dependencies;
         return this.mutex.runExclusive(async () => {
+            this.hasRestoreFailed = false;
             try {
                 const record = await readSessionRecord(device.secureStorage);
-                if (record) {
+                if (record && !this.currentSession) {
                     await this.openSession(record);
                 }
                 await this.removeOtherCaches();
             } catch (error) {
+                this.hasRestoreFailed = true;
                 reportError(error);
             }
             if (!this.currentSession) {
@@ -87,6 +90,10 @@ export class SessionManager {
         if (isForeground !== this.isForeground) {
             this.isForeground = isForeground;
             this.updateActivity(isForeground);
+        }
+        // The keychain is unreadable when the system starts the app before the first unlock after a reboot.
+        if (isForeground && this.hasRestoreFailed) {
+            this.restoreSession();
         }
     }
 
