@@ -5,20 +5,18 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from nibblecrate.badges.images import MAX_IMAGE_BYTES, ImageFileTooLargeError
 from nibblecrate.error_handlers import build_error_response
-from nibblecrate.errors import ApiError, ErrorCode
+from nibblecrate.errors import ApiError, BodyTooLargeError
 
 MAX_BODY_BYTES = 64 * 1024
 UPLOAD_PATH = "/badges"
 
 
-class BodyTooLargeError(ApiError):
-    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
-    error_code = ErrorCode.BODY_TOO_LARGE
-
-    def __init__(self) -> None:
-        super().__init__(
-            f"body is limited to {MAX_BODY_BYTES} bytes", details={"limit_name": "bodyBytes", "limit": MAX_BODY_BYTES}
-        )
+def create_limit_error(*, is_upload: bool) -> ApiError:
+    if is_upload:
+        return ImageFileTooLargeError()
+    return BodyTooLargeError(
+        f"body is limited to {MAX_BODY_BYTES} bytes", details={"limit_name": "bodyBytes", "limit": MAX_BODY_BYTES}
+    )
 
 
 class BodyLimitMiddleware:
@@ -36,8 +34,8 @@ class BodyLimitMiddleware:
             nonlocal is_replaced
             if message.get("status") == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
                 is_replaced = True
-                error = ImageFileTooLargeError() if is_upload else BodyTooLargeError()
-                await build_error_response(error)(scope, receive, send)
+                response = build_error_response(create_limit_error(is_upload=is_upload))
+                await response(scope, receive, send)
             elif not is_replaced:
                 await send(message)
 

@@ -8,7 +8,7 @@ from nibblecrate.database import Database
 from nibblecrate.live.hub import LiveHub
 from nibblecrate.mail.mailer import Mailer
 
-# Decoding a 50-megapixel image can take 500 MB.
+# Decoding a 50-megapixel image can take over 600 MB.
 MAX_CONCURRENT_IMAGES = 2
 
 

@@ -13,6 +13,7 @@ from starlette.exceptions import HTTPException
 from nibblecrate.database import DATABASE_ERRORS
 from nibblecrate.errors import (
     ApiError,
+    BodyTooLargeError,
     ErrorCode,
     ErrorResponse,
     FieldError,
@@ -21,8 +22,9 @@ from nibblecrate.errors import (
     ValidationFailedError,
 )
 
-# Connection exception, transaction rollback, insufficient resources and operator intervention.
-RETRYABLE_SQLSTATE_CLASSES = ("08", "40", "53", "57")
+# Connection exception, transaction rollback, insufficient resources, object not in prerequisite state, and
+# operator intervention.
+RETRYABLE_SQLSTATE_CLASSES = ("08", "40", "53", "55", "57")
 
 logger = logging.getLogger(__name__)
 
@@ -38,7 +40,8 @@ class ServiceUnavailableError(ApiError):
 
 
 FRAMEWORK_ERROR_CLASSES: dict[int, type[ApiError]] = {
-    error_class.status_code: error_class for error_class in (UnauthenticatedError, NotFoundError, MethodNotAllowedError)
+    error_class.status_code: error_class
+    for error_class in (UnauthenticatedError, NotFoundError, MethodNotAllowedError, BodyTooLargeError)
 }
 
 
@@ -59,7 +62,8 @@ def is_retryable(error: Exception) -> bool:
         return error.connection_invalidated or is_retryable(error.driver_exception)
     if isinstance(error, asyncpg.PostgresError):
         return str(error.sqlstate).startswith(RETRYABLE_SQLSTATE_CLASSES)
-    return isinstance(error, OSError | PoolTimeoutError)
+    # asyncpg raises InternalClientError for a connection that PostgreSQL ended between two statements.
+    return isinstance(error, OSError | PoolTimeoutError | asyncpg.InternalClientError)
 
 
 def register_error_handlers(app: FastAPI) -> None:

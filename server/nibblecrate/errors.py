@@ -96,6 +96,11 @@ class NotFoundError(ApiError):
     error_code = ErrorCode.NOT_FOUND
 
 
+class BodyTooLargeError(ApiError):
+    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    error_code = ErrorCode.BODY_TOO_LARGE
+
+
 class ConflictError(ApiError):
     """Base class of the errors for a request that the stored state does not allow."""
 

@@ -12,7 +12,8 @@ class Notification(ChildResource):
     __tablename__ = "notifications"
     __table_args__ = (UniqueConstraint("award_id", "user_id"), Index(None, "child_id"))
 
-    award_id: Mapped[UUID] = mapped_column(ForeignKey("awards.id", ondelete="CASCADE"))
+    # Awards are deleted only with their child. A foreign key would add a lookup for each of them to that deletion.
+    award_id: Mapped[UUID]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     # The text names the sender, so it is deleted with the sender's account.
     sent_by: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)

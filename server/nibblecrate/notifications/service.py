@@ -56,7 +56,7 @@ async def send_notifications(*, session: AsyncSession, user_id: UUID, body: Noti
 async def list_notifications(*, session: AsyncSession, user_id: UUID) -> Sequence[Notification]:
     result = await session.scalars(
         select(Notification)
-        .join(Award)
+        .join(Award, Award.id == Notification.award_id)
         .where(Notification.user_id == user_id, ~Notification.is_acknowledged, Award.state != AwardState.VOIDED)
         .order_by(Notification.created_at, Notification.id)
         .limit(MAX_LISTED_NOTIFICATIONS)

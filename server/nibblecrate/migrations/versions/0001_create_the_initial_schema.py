@@ -267,6 +267,28 @@ def upgrade() -> None:
     op.create_index(op.f("ix_memberships_invited_email"), "memberships", ["invited_email"])
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"])
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("child_id", sa.Uuid(), nullable=False),
+        sa.Column("award_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sent_by", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("is_acknowledged", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["child_id"], ["children.id"], name=op.f("fk_notifications_child_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["sent_by"], ["users.id"], name=op.f("fk_notifications_sent_by"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint("award_id", "user_id", name=op.f("uq_notifications_award_id_user_id")),
+    )
+    op.create_index(op.f("ix_notifications_child_id"), "notifications", ["child_id"])
+    op.create_index(op.f("ix_notifications_sent_by"), "notifications", ["sent_by"])
+    op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"])
+    op.create_table(
         "quest_completions",
         sa.Column("child_id", sa.Uuid(), nullable=False),
         sa.Column("quest_id", sa.Text(), nullable=False),
@@ -290,31 +312,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_rewards")),
     )
     op.create_index(op.f("ix_rewards_child_id"), "rewards", ["child_id"])
-    op.create_table(
-        "notifications",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("child_id", sa.Uuid(), nullable=False),
-        sa.Column("award_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("sent_by", sa.Uuid(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("body", sa.Text(), nullable=False),
-        sa.Column("is_acknowledged", sa.Boolean(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["award_id"], ["awards.id"], name=op.f("fk_notifications_award_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["child_id"], ["children.id"], name=op.f("fk_notifications_child_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(["sent_by"], ["users.id"], name=op.f("fk_notifications_sent_by"), ondelete="CASCADE"),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
-        sa.UniqueConstraint("award_id", "user_id", name=op.f("uq_notifications_award_id_user_id")),
-    )
-    op.create_index(op.f("ix_notifications_child_id"), "notifications", ["child_id"])
-    op.create_index(op.f("ix_notifications_sent_by"), "notifications", ["sent_by"])
-    op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"])
     op.create_table(
         "redemptions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -342,9 +339,9 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("redemptions")
-    op.drop_table("notifications")
     op.drop_table("rewards")
     op.drop_table("quest_completions")
+    op.drop_table("notifications")
     op.drop_table("memberships")
     op.drop_table("awards")
     op.drop_table("quests")
