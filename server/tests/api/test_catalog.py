@@ -1,0 +1,130 @@
+import asyncio
+from datetime import UTC, datetime
+
+import pytest
+import time_machine
+
+from dev.client import build_award_body
+from nibblecrate import cli
+from tests.helpers import find_by_id
+
+PUMPKIN_BADGE_ID = "limited-pumpkin-patch"
+NEW_YEAR_BADGE_ID = "limited-new-year"
+
+
+@pytest.fixture
+async def run_command(settings, monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", settings.database_url)
+
+    async def run_command(*arguments):
+        await asyncio.to_thread(cli.main, list(arguments))
+
+    yield run_command
+    await run_command("reset-badge-window", PUMPKIN_BADGE_ID)
+
+
+async def get_window_dates(account, badge_id):
+    badge = find_by_id((await account.get_catalog())["badges"], badge_id)
+    return badge["availableFrom"][:10], badge["availableTo"][:10]
+
+
+async def test_food_and_its_badge_share_an_id(parent):
+    catalog = await parent.get_catalog()
+
+    badge = find_by_id(catalog["badges"], "carrot")
+
+    assert (badge["foodId"], find_by_id(catalog["foods"], "carrot")["category"]) == ("carrot", "vegetables")
+
+
+@pytest.mark.parametrize("prefix", ["", "W/"])
+async def test_etag_from_sync_answers_not_modified(parent, prefix):
+    etag = (await parent.get_sync())["catalogEtag"]
+
+    response = await parent.get("/catalog", headers={"If-None-Match": prefix + etag})
+
+    assert (response.status_code, response.headers["ETag"]) == (304, etag)
+
+
+async def test_loading_again_changes_nothing(parent, run_command):
+    catalog = await parent.get_catalog()
+
+    await run_command("load-catalog")
+
+    assert await parent.get_catalog() == catalog
+
+
+async def test_catalog_holds_no_custom_item(parent, run_command):
+    catalog = await parent.get_catalog()
+    await parent.create_badge(foodId=(await parent.create_food())["id"])
+
+    await run_command("load-catalog")
+
+    assert await parent.get_catalog() == catalog
+
+
+@pytest.mark.parametrize(
+    ("badge_id", "today", "expected_dates"),
+    [
+        (PUMPKIN_BADGE_ID, "2024-02-29", ("2024-10-10", "2024-11-02")),
+        (PUMPKIN_BADGE_ID, "2024-11-02", ("2024-10-10", "2024-11-02")),
+        (PUMPKIN_BADGE_ID, "2024-11-03", ("2025-10-10", "2025-11-02")),
+        (NEW_YEAR_BADGE_ID, "2024-12-30", ("2024-12-29", "2025-01-20")),
+        (NEW_YEAR_BADGE_ID, "2025-01-05", ("2024-12-29", "2025-01-20")),
+        (NEW_YEAR_BADGE_ID, "2025-01-21", ("2025-12-29", "2026-01-20")),
+    ],
+)
+async def test_catalog_gives_the_current_or_next_window(parent, badge_id, today, expected_dates):
+    with time_machine.travel(datetime.fromisoformat(today).replace(tzinfo=UTC)):
+        dates = await get_window_dates(parent, badge_id)
+
+    assert dates == expected_dates
+
+
+@pytest.mark.parametrize(
+    ("created_at", "expected_status_code"),
+    [
+        ("2025-10-09T23:59:59Z", 422),
+        ("2025-10-10T00:00:00Z", 201),
+        ("2025-11-02T23:59:30Z", 201),
+        ("2025-11-03T00:00:00Z", 422),
+    ],
+)
+async def test_limited_badge_is_judged_at_creation_and_not_at_sync(parent, child, created_at, expected_status_code):
+    body = build_award_body(child, badgeId=PUMPKIN_BADGE_ID, createdAt=created_at)
+
+    with time_machine.travel(datetime(2025, 11, 3, 12, tzinfo=UTC)):
+        response = await parent.post("/awards", body)
+
+    assert response.status_code == expected_status_code
+
+
+async def test_operators_window_reaches_a_running_server_and_survives_loading(parent, run_command):
+    await parent.get_catalog()
+
+    await run_command("set-badge-window", PUMPKIN_BADGE_ID, "2025-03-01", "2025-03-02")
+    await run_command("load-catalog")
+
+    assert await get_window_dates(parent, PUMPKIN_BADGE_ID) == ("2025-03-01", "2025-03-02")
+
+
+@pytest.mark.parametrize(
+    ("created_at", "expected_status_code"), [("2025-03-01T23:59:59Z", 201), ("2025-10-31T12:00:00Z", 422)]
+)
+async def test_operators_window_replaces_the_yearly_one(parent, child, run_command, created_at, expected_status_code):
+    await run_command("set-badge-window", PUMPKIN_BADGE_ID, "2025-03-01", "2025-03-01")
+
+    response = await parent.post("/awards", build_award_body(child, badgeId=PUMPKIN_BADGE_ID, createdAt=created_at))
+
+    assert response.status_code == expected_status_code
+
+
+@pytest.mark.parametrize(
+    ("arguments", "expected_message"),
+    [
+        (["carrot", "2025-03-01", "2025-03-02"], "limited badge carrot does not exist"),
+        ([PUMPKIN_BADGE_ID, "2025-03-02", "2025-03-01"], "available_to: must not be before 2025-03-02"),
+    ],
+)
+async def test_window_command_refuses_bad_arguments(run_command, arguments, expected_message):
+    with pytest.raises(SystemExit, match=expected_message):
+        await run_command("set-badge-window", *arguments)

@@ -1,0 +1,87 @@
+"""The quest `crunch-club` consists of the carrot and cucumber badges."""
+
+import asyncio
+
+import pytest
+
+from tests.helpers import get_values
+
+
+async def complete_quest(account, child):
+    await account.create_opened_award(child, badgeId="carrot")
+    return await account.create_opened_award(child, badgeId="cucumber")
+
+
+async def list_quest_crates(account, child):
+    awards = (await account.get_history(child))["awards"]
+    return [award for award in awards if award["badgeId"] == "quest-crunch-club"]
+
+
+async def test_last_opening_grants_a_sealed_crate_of_amount_zero(parent, child):
+    last_award = await complete_quest(parent, child)
+
+    [crate] = await list_quest_crates(parent, child)
+
+    assert (crate["state"], crate["amount"], crate["revision"]) == ("sealed", 0, last_award["revision"])
+
+
+async def test_sealed_award_does_not_count(parent, child):
+    await parent.create_award(child, badgeId="carrot")
+
+    await parent.create_opened_award(child, badgeId="cucumber")
+
+    assert await list_quest_crates(parent, child) == []
+
+
+async def test_voided_award_does_not_count(parent, child):
+    await parent.update_award(await parent.create_opened_award(child, badgeId="carrot"), state="voided")
+
+    await parent.create_opened_award(child, badgeId="cucumber")
+
+    assert await list_quest_crates(parent, child) == []
+
+
+async def test_repeated_awards_grant_no_second_crate(parent, child):
+    await complete_quest(parent, child)
+
+    await complete_quest(parent, child)
+
+    assert len(await list_quest_crates(parent, child)) == 1
+
+
+@pytest.mark.parametrize("repetition", range(5))
+async def test_two_members_opening_the_last_two_crates_get_one_quest_crate(parent, carer, child, repetition):
+    carrot_award = await parent.create_award(child, badgeId="carrot")
+    cucumber_award = await parent.create_award(child, badgeId="cucumber")
+
+    await asyncio.gather(
+        parent.update_award(carrot_award, state="opened"), carer.update_award(cucumber_award, state="opened")
+    )
+
+    assert len(await list_quest_crates(parent, child)) == 1
+
+
+async def test_quest_with_an_excluded_food_is_not_granted(parent, child):
+    await parent.update_child(child, excludedFoodIds=["carrot"])
+
+    await complete_quest(parent, child)
+
+    assert await list_quest_crates(parent, child) == []
+
+
+async def test_lifting_the_exclusion_grants_a_complete_quest(parent, child):
+    await parent.update_child(child, excludedFoodIds=["carrot"])
+    await complete_quest(parent, child)
+
+    await parent.update_child(child, excludedFoodIds=[])
+
+    assert len(await list_quest_crates(parent, child)) == 1
+
+
+async def test_completion_is_never_revoked(parent, child):
+    last_award = await complete_quest(parent, child)
+
+    await parent.update_award(last_award, state="voided")
+    await parent.update_child(child, excludedFoodIds=["carrot"])
+
+    assert get_values((await parent.get_sync())["questCompletions"], "questId") == ["crunch-club"]
