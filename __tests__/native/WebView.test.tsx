@@ -25,12 +25,29 @@ test('is incognito and passes no URL to another app or window', () => {
 test.each([
     [true, PAGE_URL, true],
     [false, 'https://videos.example/embed', true],
+    [false, 'https://videos.example/embed', undefined],
     [true, 'https://videos.example/embed', false],
     [false, 'itms-apps://store.example/game', false],
 ])('answers %p for %s when isTopFrame is %p', (expected, url, isTopFrame) => {
     renderWebView();
 
     expect(screen.root.props.onShouldStartLoadWithRequest({url, isTopFrame})).toBe(expected);
+});
+
+test('reports an error when a page that is not allowed starts loading', () => {
+    const {onError} = renderWebView();
+
+    fireEvent(screen.root, 'loadStart', {nativeEvent: {url: 'https://videos.example/'}});
+
+    expect(onError.mock.calls).toEqual([[]]);
+});
+
+test('reports no error when an allowed page starts loading', () => {
+    const {onError} = renderWebView();
+
+    fireEvent(screen.root, 'loadStart', {nativeEvent: {url: PAGE_URL}});
+
+    expect(onError).not.toHaveBeenCalled();
 });
 
 test('reports a loaded page', () => {
