@@ -3,7 +3,7 @@ import {type ComponentType, useState} from 'react';
 import {useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {ErrorBoundary} from '../screens/Errors/ErrorBoundary';
 import {screens} from '../screens/screens';
 import {darkTheme, lightTheme} from '../styles/theme';
@@ -26,7 +26,8 @@ export function createScreenHost(name: RouteName, app: App): ComponentType<HostP
                 <ScreenContext value={screen}>
                     <ThemeProvider theme={theme}>
                         <GestureHandlerRootView>
-                            <SafeAreaProvider>
+                            {/* Without `initialMetrics`, a screen is blank until its transition has started. */}
+                            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                                 <KeyboardProvider preload={false}>
                                     <ScreenGate>
                                         <ErrorBoundary crashReporter={app.services.device.crashReporter}>
