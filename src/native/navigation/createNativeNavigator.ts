@@ -1,9 +1,16 @@
-import {Appearance} from 'react-native';
+import {Keyboard} from 'react-native';
 import {type Layout, Navigation, type Options} from 'react-native-navigation';
 import {barIcons} from '../../navigation/barIcons';
 import type {Destination, Navigator, Root} from '../../navigation/Navigator';
 import {tabs} from '../../navigation/routes';
-import {ACTION_BUTTON_ID, buildButton, buildDefaultOptions, buildScreenOptions, CLOSE_BUTTON_ID} from './options';
+import {
+    ACTION_BUTTON_ID,
+    buildButton,
+    buildCloseGuardOptions,
+    buildDefaultOptions,
+    buildScreenOptions,
+    CLOSE_BUTTON_ID,
+} from './options';
 
 function buildComponent(destination: Destination, isModalRoot: boolean, extraOptions?: Options) {
     return {
@@ -24,11 +31,7 @@ function buildRootLayout(root: Root): Layout {
         const bottomTab = tab && {text: tab.label, icon: barIcons[tab.iconName], testID: `tab${tab.label}`};
         return {stack: {children: [buildComponent(destination, false)], options: {bottomTab}}};
     });
-    return {bottomTabs: {children}};
-}
-
-function applyDefaultOptions(): void {
-    Navigation.setDefaultOptions(buildDefaultOptions(Appearance.getColorScheme() === 'dark'));
+    return {bottomTabs: {children, options: {hardwareBackButton: {bottomTabsOnPress: 'first'}}}};
 }
 
 export function createNativeNavigator(): Navigator {
@@ -37,9 +40,8 @@ export function createNativeNavigator(): Navigator {
             Navigation.registerComponent(name, () => Host);
         },
         onLaunch(listener) {
-            Appearance.addChangeListener(applyDefaultOptions);
             Navigation.events().registerAppLaunchedListener(() => {
-                applyDefaultOptions();
+                Navigation.setDefaultOptions(buildDefaultOptions());
                 listener();
             });
         },
@@ -47,6 +49,8 @@ export function createNativeNavigator(): Navigator {
             await Navigation.setRoot({root: buildRootLayout(root)});
         },
         async pushScreen(componentId, destination) {
+            // On Android, a transition leaves the keyboard of the covered screen open.
+            Keyboard.dismiss();
             await Navigation.push(componentId, buildComponent(destination, false, {bottomTabs: {visible: false}}));
         },
         async popScreen(componentId) {
@@ -56,6 +60,7 @@ export function createNativeNavigator(): Navigator {
             await Navigation.popToRoot(componentId);
         },
         async showModal(destination) {
+            Keyboard.dismiss();
             await Navigation.showModal({stack: {children: [buildComponent(destination, true)]}});
         },
         async dismissModal(componentId) {
@@ -68,13 +73,7 @@ export function createNativeNavigator(): Navigator {
             Navigation.mergeOptions(componentId, {topBar: {leftButtons: [buildButton(CLOSE_BUTTON_ID, {label})]}});
         },
         setCloseGuard(componentId, isGuarded) {
-            const closesItself = !isGuarded;
-            Navigation.mergeOptions(componentId, {
-                popGesture: closesItself,
-                modal: {swipeToDismiss: closesItself},
-                topBar: {backButton: {popStackOnPress: closesItself}},
-                hardwareBackButton: {popStackOnPress: closesItself, dismissModalOnPress: closesItself},
-            });
+            Navigation.mergeOptions(componentId, buildCloseGuardOptions(isGuarded));
         },
         subscribeToScreen(componentId, listener) {
             const subscription = Navigation.events().registerComponentListener(

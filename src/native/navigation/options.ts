@@ -1,44 +1,56 @@
-import {type Options, OptionsModalPresentationStyle, type OptionsTopBarButton} from 'react-native-navigation';
+import {
+    type Options,
+    OptionsModalPresentationStyle,
+    type OptionsTopBarBackButton,
+    type OptionsTopBarButton,
+} from 'react-native-navigation';
 import {barIcons} from '../../navigation/barIcons';
 import type {Destination} from '../../navigation/Navigator';
-import {type BarButton, routes} from '../../navigation/routes';
+import {type BarButton, routes, tabs} from '../../navigation/routes';
 import {darkPalette, lightPalette, type Palette} from '../../styles/theme';
 import {brandColors, fonts, typography} from '../../styles/tokens';
 
 export const ACTION_BUTTON_ID = 'action';
 export const CLOSE_BUTTON_ID = 'close';
 
-const TRANSPARENT_NAVIGATION_BAR = {drawBehind: true, backgroundColor: 'transparent'};
-
 /** A color that the native bars resolve themselves when the system theme changes. */
 function getThemeColor(name: keyof Palette) {
     return {light: lightPalette[name], dark: darkPalette[name]};
 }
 
-export function buildDefaultOptions(isDarkMode: boolean): Options {
+/** A system bar that shows the screen behind it. Android picks its icons' color by the RGB channels, also at alpha 0. */
+function buildTransparentBar({light, dark}: {light: string; dark: string}) {
+    return {drawBehind: true, backgroundColor: {light: `${light}00`, dark: `${dark}00`}};
+}
+
+function buildBackButton(): OptionsTopBarBackButton {
+    return {
+        color: getThemeColor('primaryText'),
+        displayMode: 'minimal',
+        accessibilityLabel: 'Back',
+        testID: 'backButton',
+    };
+}
+
+export function buildDefaultOptions(): Options {
     return {
         layout: {
             orientation: ['portrait'],
             backgroundColor: getThemeColor('background'),
             componentBackgroundColor: getThemeColor('background'),
         },
-        statusBar: {style: isDarkMode ? 'light' : 'dark', backgroundColor: 'transparent'},
-        // Behind Android's navigation bar, the bottom tabs would get no inset.
-        navigationBar: {visible: true, drawBehind: false, backgroundColor: getThemeColor('surface')},
+        // Without a `style`, the icons follow the system theme on iOS and this color on Android.
+        statusBar: {backgroundColor: getThemeColor('background')},
         topBar: {
             noBorder: true,
             elevation: 0,
             drawBehind: false,
             background: {color: getThemeColor('background')},
             title: {fontFamily: fonts.display, fontSize: 19, color: getThemeColor('text'), alignment: 'center'},
-            backButton: {
-                color: getThemeColor('primaryText'),
-                displayMode: 'minimal',
-                accessibilityLabel: 'Back',
-                testID: 'backButton',
-            },
+            backButton: buildBackButton(),
         },
         bottomTabs: {
+            drawBehind: false,
             backgroundColor: getThemeColor('surface'),
             titleDisplayMode: 'alwaysShow',
             tabsAttachMode: 'onSwitchToTab',
@@ -71,23 +83,45 @@ export function buildButton(id: string, {label, iconName, isCaption = false}: Ba
 
 export function buildScreenOptions({name, title}: Destination, isModalRoot: boolean): Options {
     const {button, presentation} = routes[name];
+    const background = getThemeColor('background');
     if (presentation === 'fullScreen') {
+        const revealBackground = {light: brandColors.revealEdge, dark: brandColors.revealEdge};
         return {
             topBar: {visible: false},
             modalPresentationStyle: OptionsModalPresentationStyle.fullScreen,
             layout: {componentBackgroundColor: brandColors.revealEdge},
-            statusBar: {style: 'light', drawBehind: true},
-            navigationBar: TRANSPARENT_NAVIGATION_BAR,
+            statusBar: {...buildTransparentBar(revealBackground), style: 'light'},
+            navigationBar: buildTransparentBar(revealBackground),
         };
     }
     if (title === undefined) {
-        return {topBar: {visible: false}, statusBar: {drawBehind: true}, navigationBar: TRANSPARENT_NAVIGATION_BAR};
+        return {
+            topBar: {visible: false},
+            statusBar: buildTransparentBar(background),
+            navigationBar: buildTransparentBar(background),
+        };
     }
+    const showsTabs = tabs.some(({routeName}) => routeName === name);
     return {
+        // Android's tabs need the bar's inset. A screen pushed over them would receive it twice, so it draws behind.
+        navigationBar: showsTabs
+            ? {drawBehind: false, backgroundColor: getThemeColor('surface')}
+            : buildTransparentBar(background),
         topBar: {
             title: {text: title},
             ...(isModalRoot && {leftButtons: [buildButton(CLOSE_BUTTON_ID, {label: 'Cancel'})]}),
             ...(button && {rightButtons: [buildButton(ACTION_BUTTON_ID, button)]}),
         },
+    };
+}
+
+export function buildCloseGuardOptions(isGuarded: boolean): Options {
+    const closesItself = !isGuarded;
+    return {
+        popGesture: closesItself,
+        modal: {swipeToDismiss: closesItself},
+        // Android rebuilds the back button from the merged options alone, without the defaults.
+        topBar: {backButton: {...buildBackButton(), popStackOnPress: closesItself}},
+        hardwareBackButton: {popStackOnPress: closesItself, dismissModalOnPress: closesItself},
     };
 }
