@@ -1,5 +1,6 @@
 import {formatNumber} from '../entities/currency';
 import type {ErrorCode, ErrorDetails} from '../entities/types';
+import {formatCount} from '../entities/wording';
 import {ApiError, OfflineError, SessionEndedError, StorageFullError, UnreachableError} from './errors';
 
 const UNEXPECTED_TEXT = 'Something went wrong. Please try again.';
@@ -50,10 +51,6 @@ const LIMITED_ITEMS: Record<string, string> = {
     customBadges: 'custom badges in one family',
     customFoods: 'added foods in one family',
 };
-
-function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-    return `${count} ${count === 1 ? singular : plural}`;
-}
 
 /** Rounds up to the largest fitting unit: "45 seconds", "2 minutes", "1 hour". */
 export function formatWaitTime(seconds: number): string {
