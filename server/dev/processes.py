@@ -15,6 +15,8 @@ from websockets.asyncio.client import ClientConnection, connect
 
 HOST = "127.0.0.1"
 SERVER_DIRECTORY = Path(__file__).parent.parent
+# The uvicorn options that docs/deployment.md gives.
+PRODUCTION_OPTIONS = ("--timeout-keep-alive=75", "--ws-max-size=4096", "--ws-per-message-deflate=false")
 STARTUP_TIMEOUT_SECONDS = 90
 REQUEST_TIMEOUT_SECONDS = 60
 
@@ -61,7 +63,7 @@ async def run_server(
     port = find_free_port()
     process = await asyncio.create_subprocess_exec(
         *(sys.executable, "-m", "uvicorn", "--factory", app_factory),
-        *("--host", HOST, "--port", str(port), "--log-level", "warning", "--timeout-keep-alive", "75"),
+        *("--host", HOST, "--port", str(port), "--log-level", "warning", *PRODUCTION_OPTIONS),
         cwd=SERVER_DIRECTORY,
         env=os.environ | {"DATABASE_URL": database_url} | (environment or {}),
         stdout=asyncio.subprocess.DEVNULL,

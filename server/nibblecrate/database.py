@@ -53,10 +53,11 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
 
 
 class Database:
-    """One connection pool, with a session factory for writes and another for consistent reads."""
+    """One connection pool, with sessions for writes, sessions for consistent reads, and autocommit connections."""
 
     def __init__(self, settings: DatabaseSettings) -> None:
         self.engine = create_engine(settings)
+        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.sessions = async_sessionmaker(self.engine, expire_on_commit=False)
         self.snapshot_sessions = async_sessionmaker(
             self.engine.execution_options(isolation_level="REPEATABLE READ"), expire_on_commit=False

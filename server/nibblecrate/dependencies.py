@@ -9,7 +9,7 @@ from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from nibblecrate.auth.sessions import Caller, authenticate_token
+from nibblecrate.auth.sessions import Caller, decode_session_id, load_caller
 from nibblecrate.catalog.cache import Catalog
 from nibblecrate.context import AppContext
 
@@ -37,11 +37,19 @@ async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
 SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]
 
 
-async def get_caller(
-    request: Request, session: SessionDep, authorization: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
-) -> Caller:
+async def get_claimed_session_id(
+    request: Request, authorization: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
+) -> UUID:
+    """Check the token's signature and expiry. The session may have ended, so routes use `CallerDep` instead."""
     settings = (await get_context(request)).settings
-    return await authenticate_token(session=session, settings=settings, session_token=authorization.credentials)
+    return decode_session_id(settings=settings, session_token=authorization.credentials)
+
+
+ClaimedSessionIdDep = Annotated[UUID, Depends(get_claimed_session_id)]
+
+
+async def get_caller(session_id: ClaimedSessionIdDep, session: SessionDep) -> Caller:
+    return await load_caller(session=session, session_id=session_id)
 
 
 CallerDep = Annotated[Caller, Depends(get_caller)]

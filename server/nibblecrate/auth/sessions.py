@@ -18,12 +18,17 @@ from nibblecrate.live.events import EventType, publish_event
 SESSION_LIFETIME = timedelta(days=365)
 JWT_ALGORITHM = "HS256"
 
-# Every request runs this statement, so it is built once.
+# Nearly every request runs this statement, so it is built once.
 SELECT_CALLER = (
     select(UserSession.user_id, Family.id)
     .join(Family, Family.owner_user_id == UserSession.user_id)
     .where(UserSession.id == bindparam("session_id"))
 )
+
+
+class SessionEndedError(UnauthenticatedError):
+    def __init__(self) -> None:
+        super().__init__("the session has ended")
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -44,18 +49,20 @@ def issue_session_token(*, session: AsyncSession, settings: Settings, user_id: U
     return jwt.encode(claims, get_signing_key(settings), JWT_ALGORITHM)
 
 
-async def authenticate_token(*, session: AsyncSession, settings: Settings, session_token: str) -> Caller:
+def decode_session_id(*, settings: Settings, session_token: str) -> UUID:
     try:
         claims = jwt.decode(
             session_token, get_signing_key(settings), [JWT_ALGORITHM], options={"require": ["sid", "exp"]}
         )
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("the session token is invalid or expired") from error
-    session_id = UUID(claims["sid"])
-    connection = await session.connection()
-    row = (await connection.execute(SELECT_CALLER, {"session_id": session_id})).one_or_none()
+    return UUID(claims["sid"])
+
+
+async def load_caller(*, session: AsyncSession, session_id: UUID) -> Caller:
+    row = (await session.execute(SELECT_CALLER, {"session_id": session_id})).one_or_none()
     if row is None:
-        raise UnauthenticatedError("the session has ended")
+        raise SessionEndedError
     user_id, family_id = row
     return Caller(user_id=user_id, family_id=family_id, session_id=session_id)
 

@@ -4,14 +4,16 @@ from fastapi import APIRouter
 
 from nibblecrate.awards import creation, updates
 from nibblecrate.awards.schemas import AwardCreate, AwardRead, AwardUpdate
-from nibblecrate.dependencies import CallerDep, CatalogDep, PathId, SessionDep
+from nibblecrate.dependencies import CallerDep, CatalogDep, ClaimedSessionIdDep, ContextDep, PathId, SessionDep
 
 router = APIRouter(prefix="/awards", tags=["awards"])
 
 
 @router.post("", status_code=HTTPStatus.CREATED)
-async def create_award(body: AwardCreate, caller: CallerDep, session: SessionDep) -> AwardRead:
-    return await creation.create_award(session=session, user_id=caller.user_id, body=body)
+async def create_award(body: AwardCreate, session_id: ClaimedSessionIdDep, context: ContextDep) -> AwardRead:
+    # The service checks the session in its own read and writes in one statement, which saves three round trips.
+    async with context.database.autocommit_engine.connect() as connection:
+        return await creation.create_award(connection=connection, session_id=session_id, body=body)
 
 
 @router.patch("/{id}")

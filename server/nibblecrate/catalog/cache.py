@@ -11,6 +11,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from nibblecrate.catalog.exclusions import ExclusionGraph
 from nibblecrate.catalog.models import Badge, CatalogItem, CatalogVersion, Diet, Food, Quest, Recipe
 from nibblecrate.catalog.schemas import BadgeRead, CatalogRead
 from nibblecrate.catalog.windows import get_window
@@ -32,6 +33,10 @@ class Catalog:
     quests: Sequence[Quest]
     recipes: Sequence[Recipe]
     diets: Sequence[Diet]
+
+    @cached_property
+    def exclusions(self) -> ExclusionGraph:
+        return ExclusionGraph(foods=self.foods, recipes=self.recipes, quests=self.quests)
 
     @cached_property
     def response_body(self) -> bytes:

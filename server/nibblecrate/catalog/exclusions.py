@@ -1,40 +1,70 @@
 """Resolves a child's exclusion rules to the items that they hide. Every doubt hides the item."""
 
-from collections.abc import Sequence
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from typing import Literal
 
-from nibblecrate.catalog.cache import Catalog
-from nibblecrate.catalog.models import Food
+from nibblecrate.catalog.models import Food, Quest, Recipe
 from nibblecrate.children.models import Child
 from nibblecrate.children.schemas import ExclusionRules, HiddenItemsRead
 
+NodeKind = Literal["allergen", "category", "food", "quest", "recipe"]
+Node = tuple[NodeKind, str]
 
-def resolve_hidden_items(
-    *, catalog: Catalog, custom_foods: Sequence[Food], rules: Child | ExclusionRules
-) -> HiddenItemsRead:
-    foods = [*catalog.foods, *custom_foods]
-    categories = set(rules.excluded_categories)
-    food_ids = set(rules.excluded_food_ids) | {food.id for food in foods if food.category in categories}
-    allergens = set(rules.excluded_allergens) | {
-        food.represents_allergen for food in foods if food.represents_allergen and food.id in food_ids
-    }
-    food_ids |= {food.id for food in foods if not allergens.isdisjoint(food.allergens)}
 
-    compound_foods = {food.id: food.contains_food_ids for food in foods if food.contains_food_ids}
-    while containing_food_ids := {
-        food_id
-        for food_id, contained_food_ids in compound_foods.items()
-        if food_id not in food_ids and not food_ids.isdisjoint(contained_food_ids)
-    }:
-        food_ids |= containing_food_ids
+def build_nodes(*, food_ids: Iterable[str], allergens: Iterable[str] = (), categories: Iterable[str] = ()) -> set[Node]:
+    ids_by_kind: dict[NodeKind, Iterable[str]] = {"food": food_ids, "allergen": allergens, "category": categories}
+    return {(kind, node_id) for kind, node_ids in ids_by_kind.items() for node_id in node_ids}
 
-    return HiddenItemsRead(
-        hidden_food_ids=sorted(food_ids),
-        hidden_recipe_ids=[
-            recipe.id
-            for recipe in catalog.recipes
-            if not food_ids.isdisjoint(recipe.food_ids)
-            or not allergens.isdisjoint(recipe.allergens)
-            or not categories.isdisjoint(recipe.categories)
-        ],
-        hidden_quest_ids=[quest.id for quest in catalog.quests if not food_ids.isdisjoint(quest.food_ids)],
-    )
+
+def get_food_contents(food: Food) -> set[Node]:
+    return build_nodes(food_ids=food.contains_food_ids, allergens=food.allergens, categories=[food.category])
+
+
+def get_sorted_ids(nodes: set[Node], kind: NodeKind) -> list[str]:
+    return sorted(node_id for node_kind, node_id in nodes if node_kind == kind)
+
+
+class ExclusionGraph:
+    """Leads from each allergen, category and food to the foods, recipes and quests that contain it.
+
+    A rule hides everything that can be reached from it.
+    """
+
+    def __init__(self, *, foods: Sequence[Food], recipes: Sequence[Recipe], quests: Sequence[Quest]) -> None:
+        self._containers: defaultdict[Node, set[Node]] = defaultdict(set)
+        # A rule for the food peanut, or for its category, is also a rule for the allergen peanut.
+        self._implied_rules: defaultdict[Node, set[Node]] = defaultdict(set)
+
+        for food in foods:
+            self._add_item(("food", food.id), get_food_contents(food))
+            if food.represents_allergen is not None:
+                for rule in build_nodes(food_ids=[food.id], categories=[food.category]):
+                    self._implied_rules[rule].add(("allergen", food.represents_allergen))
+        for recipe in recipes:
+            contents = build_nodes(food_ids=recipe.food_ids, allergens=recipe.allergens, categories=recipe.categories)
+            self._add_item(("recipe", recipe.id), contents)
+        for quest in quests:
+            self._add_item(("quest", quest.id), build_nodes(food_ids=quest.food_ids))
+
+    def resolve_hidden_items(self, *, rules: Child | ExclusionRules, custom_foods: Sequence[Food]) -> HiddenItemsRead:
+        rule_nodes = build_nodes(
+            food_ids=rules.excluded_food_ids, allergens=rules.excluded_allergens, categories=rules.excluded_categories
+        )
+        frontier = rule_nodes.union(*(self._implied_rules.get(rule, ()) for rule in rule_nodes))
+        hidden: set[Node] = set()
+        while frontier:
+            hidden |= frontier
+            frontier = set().union(*(self._containers.get(node, ()) for node in frontier)) - hidden
+
+        # No item contains a custom food, so one step completes the traversal.
+        hidden |= build_nodes(food_ids=[food.id for food in custom_foods if get_food_contents(food) & hidden])
+        return HiddenItemsRead(
+            hidden_food_ids=get_sorted_ids(hidden, "food"),
+            hidden_recipe_ids=get_sorted_ids(hidden, "recipe"),
+            hidden_quest_ids=get_sorted_ids(hidden, "quest"),
+        )
+
+    def _add_item(self, item: Node, contents: set[Node]) -> None:
+        for node in contents:
+            self._containers[node].add(item)

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, ScalarSelect, Select, and_, select
+from sqlalchemy import ColumnElement, ScalarSelect, Select, SQLColumnExpression, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nibblecrate.children.models import Child, ChildResource
@@ -41,7 +41,7 @@ class ChildAccess:
             raise ForbiddenError(f"this action requires the role {minimum_role}, not {self.role}")
 
 
-def is_active_membership_of(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
+def is_active_membership_of(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     return and_(Membership.user_id == user_id, Membership.status == MembershipStatus.ACTIVE)
 
 
@@ -49,11 +49,11 @@ def is_visible_to(user_id: UUID) -> ColumnElement[bool]:
     return Child.id.in_(select(Membership.child_id).where(is_active_membership_of(user_id)))
 
 
-def select_visible_children(user_id: UUID | BindParameter[UUID]) -> Select[Child, Membership]:
+def select_visible_children(user_id: UUID | SQLColumnExpression[UUID]) -> Select[Child, Membership]:
     return select(Child, Membership).join_from(Child, Membership).where(is_active_membership_of(user_id))
 
 
-def select_visible_children_for_update(user_id: UUID | BindParameter[UUID]) -> Select[Child, Membership]:
+def select_visible_children_for_update(user_id: UUID | SQLColumnExpression[UUID]) -> Select[Child, Membership]:
     """The membership is locked too, so that a request that waited behind a revocation sees the revocation."""
     return select_visible_children(user_id).with_for_update(of=[Child, Membership], key_share=True)
 

@@ -10,7 +10,6 @@ from nibblecrate.accounts.service import lock_family
 from nibblecrate.auth.sessions import Caller
 from nibblecrate.badges.foods import load_custom_foods
 from nibblecrate.catalog.cache import Catalog
-from nibblecrate.catalog.exclusions import resolve_hidden_items
 from nibblecrate.catalog.models import Food
 from nibblecrate.catalog.service import validate_food_ids
 from nibblecrate.children.access import ChildAccess, get_child_access, is_active_membership_of
@@ -35,7 +34,7 @@ async def read_children(
 
     def build_child_read(access: ChildAccess) -> ChildRead:
         child = access.child
-        hidden_items = resolve_hidden_items(catalog=catalog, custom_foods=custom_foods[child.family_id], rules=child)
+        hidden_items = catalog.exclusions.resolve_hidden_items(custom_foods=custom_foods[child.family_id], rules=child)
         return build_schema(
             ChildRead, child, role=access.role, family_owner_name=owner_names[child.family_id], **dict(hidden_items)
         )
@@ -53,7 +52,7 @@ async def find_hidden_items(
     *, session: AsyncSession, catalog: Catalog, family_id: UUID, rules: Child | ExclusionRules
 ) -> HiddenItemsRead:
     custom_foods = await load_custom_foods(session=session, family_ids={family_id})
-    return resolve_hidden_items(catalog=catalog, custom_foods=custom_foods[family_id], rules=rules)
+    return catalog.exclusions.resolve_hidden_items(custom_foods=custom_foods[family_id], rules=rules)
 
 
 async def check_child_limit(*, session: AsyncSession, user_id: UUID) -> None:

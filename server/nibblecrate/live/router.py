@@ -6,7 +6,7 @@ from contextlib import suppress
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
-from nibblecrate.auth.sessions import authenticate_token
+from nibblecrate.auth.sessions import SessionEndedError, decode_session_id, load_caller
 from nibblecrate.context import AppContext
 from nibblecrate.database import DATABASE_ERRORS
 from nibblecrate.dependencies import ContextDep
@@ -42,15 +42,16 @@ async def forward_events(*, websocket: WebSocket, subscription: Subscription) ->
     while EventType.SESSION_ENDED not in (events := await subscription.take_events()):
         for event_type in sorted(events):
             await websocket.send_json({"type": event_type})
-    raise UnauthenticatedError("the session has ended")
+    raise SessionEndedError
 
 
 async def serve_client(*, websocket: WebSocket, context: AppContext) -> None:
     """Run until the client disconnects (`WebSocketDisconnect`) or its session ends (`UnauthenticatedError`)."""
     async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
         session_token = LiveAuthentication.model_validate_json(await receive_text(websocket)).session_token
+    session_id = decode_session_id(settings=context.settings, session_token=session_token)
     async with context.database.sessions() as session:
-        caller = await authenticate_token(session=session, settings=context.settings, session_token=session_token)
+        caller = await load_caller(session=session, session_id=session_id)
     with context.live_hub.subscribe({caller.user_id, caller.session_id}) as subscription:
         await websocket.send_json({"type": "ready"})
         tasks = [

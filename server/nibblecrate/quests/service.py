@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from nibblecrate.awards.models import Award
 from nibblecrate.awards.rules import choose_trivia
 from nibblecrate.catalog.cache import Catalog
-from nibblecrate.catalog.exclusions import resolve_hidden_items
 from nibblecrate.catalog.models import Quest
 from nibblecrate.children.models import Child
 from nibblecrate.database import get_current_time
@@ -59,7 +58,7 @@ async def grant_completed_quests(
         .group_by(Award.badge_id)
     )
     latest_tasting_dates = {row.badge_id: row.tasting_date for row in rows}
-    hidden_quest_ids = resolve_hidden_items(catalog=catalog, custom_foods=[], rules=child).hidden_quest_ids
+    hidden_quest_ids = catalog.exclusions.resolve_hidden_items(custom_foods=[], rules=child).hidden_quest_ids
     for quest in open_quests:
         if quest.id not in hidden_quest_ids and all(badge_id in latest_tasting_dates for badge_id in quest.badge_ids):
             tasting_date = max(latest_tasting_dates[badge_id] for badge_id in quest.badge_ids)

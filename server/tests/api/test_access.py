@@ -42,3 +42,16 @@ async def test_each_role_gets_its_status_code(scenarios, route):
     status_codes = {role: (await send_request(scenarios[role])).status_code for role in reversed(ROLES)}
 
     assert status_codes == dict(zip(ROLES, expected_status_codes, strict=True))
+
+
+@pytest.mark.parametrize("route", ACCESS_TABLE)
+async def test_ended_session_is_treated_as_anonymous(sign_in, parent, child, mailer, route):
+    send_request, (*_, anonymous_status_code) = ACCESS_TABLE[route]
+    other_device = await sign_in(identity_token=parent.identity_token)
+    await other_device.post("/auth/sign-out")
+
+    response = await send_request(
+        Scenario(owner=parent, child=child, caller=other_device, account=parent, mailer=mailer)
+    )
+
+    assert response.status_code == anonymous_status_code
