@@ -1,0 +1,233 @@
+import {launchAsMember, launchSignedIn, parent, server, setOnline} from '../support/app';
+import {launchInChildMode, openAwardForm, openChildMenu, openProfile, revealCrate} from '../support/flows';
+import {
+    getButton,
+    getText,
+    listButtonLabels,
+    openTab,
+    pressButton,
+    pressButtons,
+    pressControl,
+    queryButton,
+    queryText,
+    runUntilIdle,
+    screen,
+    typeText,
+} from '../support/screen';
+
+describe('with peanuts excluded', () => {
+    let child;
+
+    beforeEach(() => {
+        child = server.addChild(parent, {excludedAllergens: ['peanut']});
+        server.addAward(child, {badgeId: 'peanut'});
+    });
+
+    test('the picker has no peanut badge among the recent ones', async () => {
+        await launchSignedIn();
+
+        await pressButton('Award Mia a badge');
+
+        expect(queryButton(/peanut/i)).toBeNull();
+    });
+
+    test('the picker has no peanut badge in its category', async () => {
+        await launchSignedIn();
+        await pressButton('Award Mia a badge');
+
+        await pressControl('radio', 'Protein');
+
+        expect(listButtonLabels(/Chicken|Egg|Peanut/)).toEqual(['Chicken', 'Egg']);
+    });
+
+    test('a search finds no built-in, limited or custom peanut badge, and says that foods are hidden', async () => {
+        server.database.catalog.badges.find(badge => badge.id === 'limited-picnic').foodId = 'peanut';
+        server.addCustomBadge(server.addUser('neighbor'), {foodId: 'peanut', catalogFamilyIds: [parent.familyId]});
+        await launchSignedIn();
+        await pressButton('Award Mia a badge');
+
+        await typeText('Search foods and badges', 'peanut');
+
+        expect(getText(/^2 foods are hidden for Mia\./)).toBeOnTheScreen();
+    });
+
+    test('the badge grid has no peanut badge, although one was earned', async () => {
+        await launchSignedIn();
+
+        await openProfile();
+
+        expect(listButtonLabels(/Chicken|Peanut/)).toEqual(['Chicken, not earned yet']);
+    });
+
+    test('a quest with peanuts is hidden', async () => {
+        server.database.catalog.quests[0].badgeIds = ['carrot', 'peanut'];
+        await launchSignedIn();
+
+        await openProfile('Quests');
+
+        expect(getText('No quests for now')).toBeOnTheScreen();
+    });
+
+    test('a quest with peanuts is absent from the reveal', async () => {
+        server.database.catalog.quests[0].badgeIds = ['carrot', 'peanut'];
+        server.addAward(child, {state: 'sealed'});
+        await launchSignedIn();
+
+        await revealCrate();
+
+        expect(queryText('Crunch Club')).toBeNull();
+    });
+
+    test('the Recipes tab has no idea with peanuts as a side ingredient', async () => {
+        await launchSignedIn();
+
+        await openTab('Recipes');
+
+        expect(getText('Carrot sticks')).toBeOnTheScreen();
+        expect(queryText('Strawberry dippers')).toBeNull();
+    });
+
+    test('child mode has no such idea either', async () => {
+        await launchInChildMode();
+
+        await pressButton('Ideas');
+
+        expect(getText('Carrot sticks')).toBeOnTheScreen();
+        expect(queryText('Strawberry dippers')).toBeNull();
+    });
+
+    test('a peanut target is not shown', async () => {
+        child.targetBadgeId = 'peanut';
+
+        await launchSignedIn();
+
+        expect(queryButton(/^Target/)).toBeNull();
+    });
+
+    test('"Keep offering" does not suggest peanuts', async () => {
+        server.addAward(child);
+        await launchSignedIn();
+        await openProfile();
+
+        await pressButton('Progress');
+
+        expect(listButtonLabels(/Carrot|Peanut/)).toEqual(['Carrot · 1 try · today', 'Award Carrot']);
+    });
+
+    test('the past award stays in the history, and its timeline offers no further try', async () => {
+        await launchSignedIn();
+        await openProfile('History');
+
+        await pressButtons('Peanuts', 'Every try of this food');
+
+        expect(screen.getByRole('alert')).toHaveTextContent('This food is left out for Mia.');
+        expect(queryButton('Award a try')).toBeNull();
+    });
+
+    test('the adult is told of a sealed peanut crate', async () => {
+        server.addAward(child, {badgeId: 'peanut-butter', state: 'sealed'});
+
+        await launchSignedIn();
+
+        expect(getText('A sealed crate holds a food that is now left out for Mia.')).toBeOnTheScreen();
+    });
+
+    test('a carer can read the exclusions, and cannot change them', async () => {
+        await launchAsMember(child);
+
+        await openChildMenu('Food settings');
+
+        expect(getText('Peanuts, Peanut butter')).toBeOnTheScreen();
+        expect(queryButton('Save')).toBeNull();
+    });
+});
+
+test('a food that is excluded while step 3 is open cannot be sealed', async () => {
+    const child = server.addChild(parent);
+    await launchSignedIn();
+    await openAwardForm('Carrot');
+    await runUntilIdle(() => server.updateChild(child, {excludedFoodIds: ['carrot']}));
+
+    await pressButton('Seal the crate');
+
+    expect(screen.getByRole('alert')).toHaveTextContent("That badge isn't available right now.");
+    expect(server.database.awards).toEqual([]);
+});
+
+describe('Food settings', () => {
+    let child;
+
+    beforeEach(async () => {
+        child = server.addChild(parent);
+        await launchSignedIn();
+        await openChildMenu('Food settings');
+    });
+
+    test('counts what a ticked allergen hides before it is saved', async () => {
+        await pressControl('checkbox', 'Peanuts');
+
+        expect(getText('2 foods and 1 recipe idea hidden. Always check labels.')).toBeOnTheScreen();
+        expect(child.excludedAllergens).toEqual([]);
+    });
+
+    test('saves an allergen from beyond the common ones', async () => {
+        await pressButton(/^\d+ more$/);
+        await pressControl('checkbox', 'Lupin');
+        await pressButton('Save');
+
+        expect(child.excludedAllergens).toEqual(['lupin']);
+    });
+
+    test('saves a category as one rule', async () => {
+        await pressButton('Fruit');
+        await pressControl('checkbox', 'All fruit');
+        await pressButton('Save');
+
+        expect(child).toMatchObject({excludedCategories: ['fruit'], excludedFoodIds: []});
+        expect(getButton('Food settings')).toHaveTextContent(/2 hidden/);
+    });
+
+    test('saves a food that a search found', async () => {
+        await typeText('Search foods', 'zucchini');
+        await pressControl('checkbox', 'Courgette');
+        await pressButton('Save');
+
+        expect(child.excludedFoodIds).toEqual(['zucchini']);
+    });
+
+    test("saves a diet's rules", async () => {
+        await pressControl('checkbox', 'Vegan');
+        await pressButton('Save');
+
+        expect(child).toMatchObject({excludedFoodIds: ['chicken', 'egg'], excludedCategories: ['dairy']});
+    });
+
+    test('keeps an earlier rule when a diet is ticked and unticked', async () => {
+        await pressControl('checkbox', 'Vegetarian');
+
+        await pressControl('checkbox', 'Vegan');
+        await pressControl('checkbox', 'Vegan');
+        await pressButton('Save');
+
+        expect(child).toMatchObject({excludedFoodIds: ['chicken'], excludedCategories: []});
+    });
+
+    test('keeps a rule that another adult added meanwhile', async () => {
+        await pressControl('checkbox', 'Peanuts');
+        await runUntilIdle(() => server.updateChild(child, {excludedAllergens: ['egg']}));
+
+        await pressButton('Save');
+
+        expect(child.excludedAllergens).toEqual(['egg', 'peanut']);
+    });
+
+    test('keeps the ticks while offline', async () => {
+        await setOnline(false);
+
+        await pressControl('checkbox', 'Peanuts');
+        await pressButton('Save');
+
+        expect(screen.getByRole('alert')).toHaveTextContent("You're offline");
+        expect(screen.getByRole('checkbox', {name: 'Peanuts'})).toBeChecked();
+    });
+});
