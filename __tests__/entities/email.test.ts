@@ -1,0 +1,16 @@
+import {emailSchema} from '../../src/entities/email';
+
+test.each([
+    [' Gran@Example.com ', 'Gran@Example.com'],
+    ["o'neil+mia@mail.example.co.uk", "o'neil+mia@mail.example.co.uk"],
+    ['zoë@bücher.example', 'zoë@bücher.example'],
+])('accepts "%s"', (text, expectedAddress) => {
+    expect(emailSchema.parse(text)).toBe(expectedAddress);
+});
+
+test.each(['', 'gran', 'gran@example', 'gran@example,com', 'gran@example.com.', 'gran @example.com'])(
+    'refuses "%s"',
+    text => {
+        expect(emailSchema.safeParse(text).success).toBe(false);
+    },
+);
