@@ -38,15 +38,15 @@ test('check 6: excluding peanuts removes the peanut badges from the picker', asy
 test('check 7: a limited badge leaves the picker when its window was yesterday only', async ({parent, launchApp}) => {
     const yesterday = DateTime.utc().minus({days: 1}).toISODate();
     const tomorrow = DateTime.utc().plus({days: 1}).toISODate();
-    runServerCommand('set-badge-window', 'limited-pumpkin-patch', yesterday, tomorrow);
+    await runServerCommand('set-badge-window', 'limited-pumpkin-patch', yesterday, tomorrow);
     await parent.createChild();
     const app = await launchApp(parent);
     await app.tapControl('Award Mia a badge');
     await app.fillField('Search foods and badges', 'pumpkin');
     await expect(app.getControl('Pumpkin Patch')).toBeVisible();
 
-    runServerCommand('set-badge-window', 'limited-pumpkin-patch', yesterday, yesterday);
-    await app.startProcess();
+    await runServerCommand('set-badge-window', 'limited-pumpkin-patch', yesterday, yesterday);
+    await Promise.all([app.waitForFirstPull(), app.startProcess()]);
     await app.tapControl('Award Mia a badge');
     await app.fillField('Search foods and badges', 'pumpkin');
 

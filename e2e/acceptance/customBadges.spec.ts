@@ -1,21 +1,14 @@
 import type {Locator} from '@playwright/test';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
-import {Account, BADGE_IMAGE_PATH} from '../support/Account';
-import type {App} from '../support/App';
+import {Account} from '../support/Account';
 import {expect, test} from '../support/fixtures';
+import {enterBadgeCode, fillStudioForm} from '../support/flows';
 
 async function createOtherFamilysBadgeCode(name: string, foodId: string) {
     const creator = await Account.create('Sam');
     const {shareCode} = await creator.createBadge(name, foodId);
     return String(shareCode);
-}
-
-async function enterBadgeCode(app: App, shareCode: string) {
-    await app.tapControl('Badges', 'link');
-    await app.tapControl('Redeem a code');
-    await app.fillField('Badge code', shareCode);
-    await app.tapControl('Find badge');
 }
 
 async function decodeQrCode(picture: Locator) {
@@ -32,14 +25,7 @@ test('check 9: a badge made in the Studio is added to a second account by its co
     const creatorApp = await launchApp(parent);
     await creatorApp.tapControl('Badges', 'link');
     await creatorApp.tapControl('Make a badge');
-    const fileChooser = creatorApp.page.waitForEvent('filechooser');
-    await creatorApp.tapControl('Photos');
-    await (await fileChooser).setFiles(BADGE_IMAGE_PATH);
-    await creatorApp.fillField('Badge name', 'Super Soup');
-    await creatorApp.tapControl('Choose a food');
-    await creatorApp.fillField('Search foods', 'soup');
-    await creatorApp.tapControl(/^Soup/);
-    await creatorApp.fillField('Fact 1', 'Gran makes it every Sunday.');
+    await fillStudioForm(creatorApp, 'Super Soup');
     await creatorApp.tapControl('Create badge');
     const shareCode = await creatorApp.screen.getByTestId('code').innerText();
     const app = await launchApp(await Account.create('Sam'));

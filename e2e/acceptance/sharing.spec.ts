@@ -27,7 +27,6 @@ test('check 10: an invited carer accepts with the emailed code', async ({parent,
 test("check 10: a carer's award reaches the parent's open Home", async ({parent, launchApp}) => {
     const carer = await parent.createCarer(await parent.createChild());
     const parentApp = await launchApp(parent);
-    await parentApp.getControl('Mia, 0 points').waitFor();
     const carerApp = await launchApp(carer);
 
     await awardBadge(carerApp, 'Mia', 'Carrot');
@@ -80,7 +79,6 @@ test("the next member on a device does not send the previous member's queue", as
     const mia = await parent.createChild();
     const carer = await parent.createCarer(mia);
     const app = await launchApp(parent);
-    await app.getControl('Mia, 0 points').waitFor();
     await app.enableAirplaneMode();
     await awardBadge(app, 'Mia', 'Carrot');
     await signOut(app);

@@ -12,6 +12,9 @@ type Schemas = components['schemas'];
 type AwardFields = Partial<Schemas['AwardCreate']> & {rarity?: Rarity};
 
 export const PIN = '1234';
+/** Tests share the dev server's demo accounts, so they only read them. */
+export const DEMO_PARENT = {identityToken: 'demo-parent'};
+export const DEMO_THERAPIST = {identityToken: 'demo-therapist'};
 export const BADGE_IMAGE_PATH = path.join(PROJECT_ROOT, 'assets/badges/soup.webp');
 
 async function readData<Data>(request: Promise<{data?: Data; error?: unknown; response: Response}>): Promise<Data> {
@@ -54,6 +57,10 @@ export class Account {
 
     updateChild({id}: Child, body: Schemas['ChildUpdate']): Promise<Child> {
         return readData(this.client.PATCH('/children/{id}', {params: {path: {id}}, body}));
+    }
+
+    deleteChild({id}: Child): Promise<void> {
+        return readData(this.client.DELETE('/children/{id}', {params: {path: {id}}}));
     }
 
     /** Defaults to a common carrot badge with a base amount of 10. */

@@ -38,6 +38,12 @@ export class App {
         await this.page.goto(linkUrl === undefined ? '/' : `/?link=${encodeURIComponent(linkUrl)}`);
     }
 
+    /** A session pulls when it opens and again when its WebSocket is ready. The second pull follows the first's end. */
+    async waitForFirstPull(): Promise<void> {
+        let pullCount = 0;
+        await this.page.waitForRequest(request => request.url() === `${API_URL}/sync` && ++pullCount === 2);
+    }
+
     getControl(name: string | RegExp, role: Role = 'button'): Locator {
         return this.screen.getByRole(role, {name, exact: true});
     }
@@ -85,6 +91,11 @@ export class App {
 
     async unblockApi(): Promise<void> {
         await this.page.unroute(`${API_URL}/**`);
+    }
+
+    /** Requests to `urlPattern` get no response, so the app waits until its own timeout. */
+    async stallRequests(urlPattern: string): Promise<void> {
+        await this.page.route(urlPattern, () => {});
     }
 
     /** Returns every key and value of the app's AsyncStorage as one text. */

@@ -6,7 +6,7 @@ import {signIn} from './flows';
 interface Fixtures {
     /** Alex, a new account without children. Tests share the server but no account, so they run in any order. */
     parent: Account;
-    /** Starts the app on a new device, and signs in when given an account. */
+    /** Starts the app on a new device, and with an `account` signs in and waits for its data. */
     launchApp: (account?: Pick<Account, 'identityToken'>, contextOptions?: BrowserContextOptions) => Promise<App>;
 }
 
@@ -22,7 +22,7 @@ export const test = baseTest.extend<Fixtures>({
             apps.push(app);
             await app.startProcess();
             if (account) {
-                await signIn(app, account);
+                await Promise.all([app.waitForFirstPull(), signIn(app, account)]);
             }
             return app;
         });

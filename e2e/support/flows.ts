@@ -1,5 +1,5 @@
 /** Sequences of taps that many tests share. Each says which screen it starts from. */
-import type {Account} from './Account';
+import {BADGE_IMAGE_PATH, type Account} from './Account';
 import type {App} from './App';
 import {API_URL} from './servers';
 
@@ -63,6 +63,26 @@ export async function openProfile(app: App, childName: string, sectionName = 'Ba
 export async function openProfileMenu(app: App, childName: string): Promise<void> {
     await openProfile(app, childName);
     await app.tapControl('More');
+}
+
+/** From any tab. */
+export async function enterBadgeCode(app: App, shareCode: string): Promise<void> {
+    await app.tapControl('Badges', 'link');
+    await app.tapControl('Redeem a code');
+    await app.fillField('Badge code', shareCode);
+    await app.tapControl('Find badge');
+}
+
+/** In the Badge Studio. */
+export async function fillStudioForm(app: App, badgeName: string): Promise<void> {
+    const fileChooser = app.page.waitForEvent('filechooser');
+    await app.tapControl('Photos');
+    await (await fileChooser).setFiles(BADGE_IMAGE_PATH);
+    await app.fillField('Badge name', badgeName);
+    await app.tapControl('Choose a food');
+    await app.fillField('Search foods', 'soup');
+    await app.tapControl(/^Soup/);
+    await app.fillField('Fact 1', 'Gran makes it every Sunday.');
 }
 
 /** On any PIN prompt. */

@@ -1,5 +1,6 @@
-import {execFileSync} from 'node:child_process';
+import {execFile} from 'node:child_process';
 import path from 'node:path';
+import {promisify} from 'node:util';
 
 // These differ from the ports of `npm run dev`, so that both can run at once.
 const API_PORT = process.env.E2E_API_PORT ?? '8400';
@@ -26,8 +27,8 @@ export const SERVER_ENVIRONMENT = {
 };
 
 /** Runs one of the server's operator commands on the tests' database. */
-export function runServerCommand(...commandArguments: string[]): void {
-    execFileSync(process.execPath, ['scripts/python.js', 'nibblecrate.cli', ...commandArguments], {
+export async function runServerCommand(...commandArguments: string[]): Promise<void> {
+    await promisify(execFile)(process.execPath, ['scripts/python.js', 'nibblecrate.cli', ...commandArguments], {
         cwd: PROJECT_ROOT,
         env: {...process.env, ...SERVER_ENVIRONMENT},
     });
