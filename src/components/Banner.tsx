@@ -1,6 +1,8 @@
 import {makeStyles} from '@rneui/themed';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useIsScreenVisible} from '../hooks/useScreen';
 import {layout} from '../styles/layout';
 import {brandColors, radius, spacing} from '../styles/tokens';
 import type {IconComponent} from './IconComponent';
@@ -15,11 +17,12 @@ interface Props {
 /** A dark strip for news about the app as a whole. */
 export function Banner({message, icon: Icon, children}: Props) {
     const styles = useStyles();
+    useAnnouncement(useIsScreenVisible() ? message : undefined);
 
     return (
         <View style={[layout.tightRow, styles.banner]}>
             {Icon && <Icon size={18} color={brandColors.white} />}
-            <Text role="status" aria-live="polite" variant="label" tone="white" style={styles.message}>
+            <Text role="status" variant="label" tone="white" style={styles.message}>
                 {message}
             </Text>
             {children}

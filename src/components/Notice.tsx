@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {layout} from '../styles/layout';
 import {radius, spacing} from '../styles/tokens';
 import {Text} from './Text';
@@ -18,6 +19,7 @@ interface Props {
 
 export function Notice({message, tone = 'info', action}: Props) {
     const {colors} = useTheme().theme;
+    useAnnouncement(tone === 'danger' ? message : undefined);
     if (message === undefined) {
         return null;
     }
@@ -31,7 +33,7 @@ export function Notice({message, tone = 'info', action}: Props) {
     return (
         <View style={[layout.tightRow, styles.notice, {backgroundColor}]}>
             <Icon size={18} color={color} />
-            <Text role="alert" aria-live="polite" variant="caption" style={[styles.message, {color}]}>
+            <Text role="alert" variant="caption" style={[styles.message, {color}]}>
                 {message}
             </Text>
             {action && <TextButton {...action} color={color} />}

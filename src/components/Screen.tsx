@@ -1,12 +1,15 @@
 import {useTheme} from '@rneui/themed';
 import {type ReactNode, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
 import {SafeAreaView, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../styles/layout';
 import {spacing} from '../styles/tokens';
 import {OfflineBanner} from './OfflineBanner';
 import {ToastView} from './ToastView';
+
+/** On Android, react-native-navigation shrinks the screen to the space above the keyboard. */
+const DOES_KEYBOARD_OVERLAP = Platform.OS !== 'android';
 
 interface Props {
     children: ReactNode;
@@ -31,7 +34,7 @@ export function Screen({children, footer, backgroundColor, onStickyFooterLayout}
             <OfflineBanner />
             <View style={layout.fill}>{children}</View>
             <KeyboardStickyView
-                enabled={onStickyFooterLayout !== undefined}
+                enabled={DOES_KEYBOARD_OVERLAP && onStickyFooterLayout !== undefined}
                 offset={{opened: insets.bottom}}
                 onLayout={event => onStickyFooterLayout?.(event.nativeEvent.layout.height)}
                 style={background}>
@@ -49,6 +52,7 @@ export function ScrollScreen({children, ...frameProps}: Props) {
     return (
         <Screen {...frameProps} onStickyFooterLayout={setFooterHeight}>
             <KeyboardAwareScrollView
+                enabled={DOES_KEYBOARD_OVERLAP}
                 bottomOffset={footerHeight + spacing.xxl}
                 keyboardShouldPersistTaps="handled"
                 style={layout.fill}

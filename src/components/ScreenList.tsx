@@ -16,6 +16,7 @@ export function ScreenList<Item>(listProps: FlashListProps<Item>) {
 
     return (
         <FlashList
+            automaticallyAdjustKeyboardInsets
             contentContainerStyle={layout.listContent}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import {Switch} from '@rneui/themed';
+import {Switch, useTheme} from '@rneui/themed';
 import {brandColors} from '../styles/tokens';
 import {RowContent, type RowContentProps} from './RowContent';
 
@@ -8,13 +8,16 @@ interface Props extends Omit<RowContentProps, 'children'> {
 }
 
 export function SwitchRow({value, onChange, ...contentProps}: Props) {
+    const {colors} = useTheme().theme;
+
     return (
         <RowContent {...contentProps}>
             <Switch
-                aria-label={contentProps.title}
+                accessibilityLabel={contentProps.title}
                 value={value}
                 onValueChange={onChange}
-                trackColor={{true: brandColors.leafLight}}
+                thumbColor={brandColors.white}
+                trackColor={{true: brandColors.leaf, false: colors.textSecondary}}
             />
         </RowContent>
     );

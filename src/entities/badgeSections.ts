@@ -54,6 +54,11 @@ export function groupBadges(badges: Badge[], catalog: CatalogIndex, leadingKeys:
     return [...keys].flatMap(key => buildSection(key, groups.get(key) ?? []));
 }
 
+/** Returns the food's main badge, or a custom one for a food that a family added, which has no main badge. */
+export function findFoodBadge(badges: Badge[], foodId: string): Badge | undefined {
+    return badges.find(badge => badge.id === foodId) ?? badges.find(badge => badge.foodId === foodId);
+}
+
 /** The picker's first section: pinned foods, the target, recent badges, then the everyday ones. */
 export function listShortcutBadges(
     awardableBadges: Badge[],
@@ -64,7 +69,8 @@ export function listShortcutBadges(
     const badgesById = new Map(awardableBadges.map(badge => [badge.id, badge]));
     const findBadges = (ids: string[]) => ids.flatMap(id => badgesById.get(id) ?? []);
     const habitBadges = awardableBadges.filter(badge => getSectionKey(badge, catalog) === 'habits');
-    const chosenBadges = findBadges(child.pinnedFoodIds.concat(child.targetBadgeId ?? []));
+    const pinnedBadgeIds = child.pinnedFoodIds.flatMap(foodId => findFoodBadge(awardableBadges, foodId)?.id ?? []);
+    const chosenBadges = findBadges(pinnedBadgeIds.concat(child.targetBadgeId ?? []));
     const recentBadges = findBadges(recentBadgeIds)
         .filter(badge => !habitBadges.includes(badge) && !chosenBadges.includes(badge))
         .slice(0, RECENT_BADGE_COUNT);

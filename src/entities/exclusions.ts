@@ -1,8 +1,6 @@
 /** Set operations on the rules that an adult ticks. The server works out what the rules hide. */
 import type {Exclusions} from './types';
 
-export const NO_EXCLUSIONS: Exclusions = {excludedFoodIds: [], excludedCategories: [], excludedAllergens: []};
-
 type Combine = <Rule>(firstRules: Rule[], secondRules: Rule[]) => Rule[];
 
 function combineExclusions(first: Exclusions, second: Exclusions, combineRules: Combine): Exclusions {

@@ -4,6 +4,7 @@ import type {Services} from '../services/createServices';
 import {describeError} from '../services/describeError';
 import {selectUnsentCount} from '../services/store/selectors';
 import {selectAudience} from './access';
+import {showCrate} from './handOver';
 import type {Router} from './Router';
 
 type LinkTarget = AppLink | {type: 'notification'; childId: string};
@@ -64,7 +65,7 @@ export class LinkHandler {
             case 'badge':
                 return this.router.showModal('Badges/Redeem', {shareCode: target.code});
             case 'notification':
-                return this.router.showModal('Crates/Open', {childId: target.childId});
+                return showCrate({services: this.services, router: this.router}, target.childId);
         }
     }
 

@@ -15,6 +15,7 @@ export interface RouteProps {
     'Children/Edit': ChildProps;
     'Children/Show': ChildProps;
     'Children/Manage': ChildProps;
+    'Children/Badge': ChildProps & {badgeId: string};
     'Foods/Settings': ChildProps;
     'Foods/Pick': {onPick: (foodId: string) => void};
     'Foods/New': {initialName: string; onCreate: (foodId: string) => void};
@@ -29,7 +30,7 @@ export interface RouteProps {
     'Awards/Show': ChildProps & {awardId: string};
     'Crates/Open': ChildProps;
     'Badges/List': NoProps;
-    'Badges/Show': {badgeId: string; childId?: string};
+    'Badges/Show': {badgeId: string};
     'Badges/New': NoProps;
     'Badges/Share': {badgeId: string};
     'Badges/Redeem': {shareCode?: string};

@@ -20,6 +20,7 @@ import {ChildQuests} from './ChildMode/Quests';
 import {ChildRecipes} from './ChildMode/Recipes';
 import {ChildRewards} from './ChildMode/Rewards';
 import {StartChildMode} from './ChildMode/Start';
+import {ShowChildBadge} from './Children/Badge';
 import {EditChild} from './Children/Edit';
 import {ManageChild} from './Children/Manage';
 import {NewChild} from './Children/New';
@@ -72,6 +73,7 @@ export const screens: {[Name in RouteName]: ComponentType<RouteProps[Name]>} = {
     'ChildMode/Recipes': ChildRecipes,
     'ChildMode/Rewards': ChildRewards,
     'ChildMode/Start': StartChildMode,
+    'Children/Badge': ShowChildBadge,
     'Children/Edit': EditChild,
     'Children/Manage': ManageChild,
     'Children/New': NewChild,

@@ -36,12 +36,10 @@ export const typography = {
 
 export const brandColors = {
     ink: '#2B2140',
-    inkSecondary: '#574E68',
     white: '#FFFFFF',
     primary: '#17804F',
     primaryShadow: '#0F5E39',
     leaf: '#2FA65A',
-    leafLight: '#5BD08A',
     accent: '#FFC53D',
     accentShadow: '#D99A00',
     crate: '#5B3FD1',

@@ -22,7 +22,7 @@ export function TargetChip({child}: {child: Child}) {
             label={label}
             accessibilityLabel={`Target: ${label}`}
             imageName="target"
-            onPress={() => openScreen('Badges/Show', {badgeId: badge.id, childId: child.id})}
+            onPress={() => openScreen('Children/Badge', {badgeId: badge.id, childId: child.id})}
         />
     );
 }

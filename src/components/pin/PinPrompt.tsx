@@ -13,6 +13,8 @@ export function PinPrompt(entryProps: Pick<ComponentProps<typeof PinEntry>, 'chi
 
     return (
         <PinEntry
+            // The message of the last wrong entry ends with the lockout.
+            key={String(isLocked)}
             {...entryProps}
             isDisabled={isLocked}
             warning={isLocked ? lockoutMessage : undefined}

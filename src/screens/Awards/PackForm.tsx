@@ -38,7 +38,12 @@ export function PackForm({childId, badge, siblingIds: initialSiblingIds = [], on
     const now = useNow();
     const today = getCalendarDate(now);
     const {lastBaseAmount, tryCounts} = useLedgerSummary(childId);
-    const [baseAmount, setBaseAmount] = useState(lastBaseAmount ?? FIRST_AMOUNTS[child.currency]);
+    // The amount keeps its currency, because a co-parent can switch the child's while this form is open.
+    const [choice, setChoice] = useState({
+        amount: lastBaseAmount ?? FIRST_AMOUNTS[child.currency],
+        currency: child.currency,
+    });
+    const baseAmount = convertAmount(choice.amount, choice.currency, child.currency, 'up');
     const [siblingIds, setSiblingIds] = useState(initialSiblingIds);
     const form = useDiaryForm({note: null, exposureLevel: null, rating: null, tastingDate: today});
     const eligibleSiblings = listEligibleSiblings(child, children, badge, catalog, now);
@@ -88,7 +93,11 @@ export function PackForm({childId, badge, siblingIds: initialSiblingIds = [], on
                     badge={badge}
                     tastingDate={form.watch('tastingDate')}
                 />
-                <AmountPicker amount={baseAmount} currency={child.currency} onChange={setBaseAmount} />
+                <AmountPicker
+                    amount={baseAmount}
+                    currency={child.currency}
+                    onChange={amount => setChoice({amount, currency: child.currency})}
+                />
                 {eligibleSiblings.length > 0 && (
                     <View style={layout.wrappingRow}>{eligibleSiblings.map(renderSiblingChip)}</View>
                 )}

@@ -43,7 +43,7 @@ export function PickBadge({childId}: ChildProps) {
         if (id === child.targetBadgeId) {
             return TARGET_TAG;
         }
-        if (child.pinnedFoodIds.includes(id)) {
+        if (foodId !== null && child.pinnedFoodIds.includes(foodId)) {
             return {label: 'Pinned', color: 'crate'};
         }
         const isNew = foodId !== null && tryCounts.size > 0 && !tryCounts.has(foodId);

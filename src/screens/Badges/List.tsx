@@ -3,19 +3,20 @@ import {View} from 'react-native';
 import {BadgeBrowser} from '../../components/badges/BadgeBrowser';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {FirstSyncGate} from '../../components/FirstSyncGate';
+import {LoadScreen} from '../../components/LoadScreen';
 import {PictureButton} from '../../components/PictureButton';
 import {Screen} from '../../components/Screen';
 import type {TagContent} from '../../components/Tag';
 import {isCustomBadge} from '../../entities/catalog';
 import type {Badge} from '../../entities/types';
 import {listFamilyBadges} from '../../entities/visibility';
-import {useCatalog, useUser} from '../../hooks/useApp';
+import {useAppState, useCatalog, useUser} from '../../hooks/useApp';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import {layout} from '../../styles/layout';
 
 export function BadgeList() {
+    const hasLoaded = useAppState(state => state.sync.hasLoaded);
     const {openScreen} = useNavigation();
     const {familyId} = useUser();
     const catalog = useCatalog();
@@ -29,39 +30,35 @@ export function BadgeList() {
             : undefined;
     }
 
+    if (!hasLoaded) {
+        return <LoadScreen />;
+    }
     return (
-        <FirstSyncGate>
-            <Screen>
-                <BadgeBrowser
-                    badges={badges}
-                    getTag={getTag}
-                    onPick={badge => openScreen('Badges/Show', {badgeId: badge.id})}
-                    header={
-                        <View style={layout.equalRow}>
-                            <PictureButton
-                                label="Make a badge"
-                                imageName="palette"
-                                imageSize={40}
-                                onPress={openStudio}
-                            />
-                            <PictureButton
-                                label="Redeem a code"
-                                imageName="reward-ticket"
-                                imageSize={40}
-                                onPress={() => openScreen('Badges/Redeem', {})}
-                            />
-                        </View>
-                    }
-                    emptyState={
-                        <EmptyState
-                            picture="magnifier"
-                            title="No badge for that yet"
-                            message="You could be the one to design it.">
-                            <Button label="Open the Studio" onPress={openStudio} />
-                        </EmptyState>
-                    }
-                />
-            </Screen>
-        </FirstSyncGate>
+        <Screen>
+            <BadgeBrowser
+                badges={badges}
+                getTag={getTag}
+                onPick={badge => openScreen('Badges/Show', {badgeId: badge.id})}
+                header={
+                    <View style={layout.equalRow}>
+                        <PictureButton label="Make a badge" imageName="palette" imageSize={40} onPress={openStudio} />
+                        <PictureButton
+                            label="Redeem a code"
+                            imageName="reward-ticket"
+                            imageSize={40}
+                            onPress={() => openScreen('Badges/Redeem', {})}
+                        />
+                    </View>
+                }
+                emptyState={
+                    <EmptyState
+                        picture="magnifier"
+                        title="No badge for that yet"
+                        message="You could be the one to design it.">
+                        <Button label="Open the Studio" onPress={openStudio} />
+                    </EmptyState>
+                }
+            />
+        </Screen>
     );
 }

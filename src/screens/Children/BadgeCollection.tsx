@@ -44,7 +44,7 @@ export function BadgeCollection({child, header}: SectionProps) {
                         ? `earned ${formatCount(earned.count, 'time')}, ${RARITY_LABELS[earned.bestRarity]}`
                         : 'not earned yet'
                 }
-                onPress={() => openScreen('Badges/Show', {badgeId: badge.id, childId: child.id})}
+                onPress={() => openScreen('Children/Badge', {badgeId: badge.id, childId: child.id})}
             />
         );
     }

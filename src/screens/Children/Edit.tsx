@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {pickChanges} from '../../entities/changes';
 import {convertAmount, formatAmount, POINTS_PER_STAR} from '../../entities/currency';
 import {rebaseExclusions} from '../../entities/exclusions';
 import {getCurrencySwitchBlock} from '../../entities/permissions';
@@ -48,8 +49,7 @@ export function EditChild({childId}: ChildProps) {
             return;
         }
         await children.updateChild(childId, {
-            ...values,
-            currency: isSwitch ? values.currency : undefined,
+            ...pickChanges(initialChild, values),
             excludedAllergens: rebaseExclusions(initialChild, {...initialChild, ...values}, child).excludedAllergens,
         });
         await closeModal();

@@ -38,8 +38,8 @@ export function QuestCard({childId, progress}: {childId: string; progress: Quest
                         <Touchable
                             key={badge.id}
                             aria-label={`${getBadgeLabel(badge, catalog)}, ${isEarned ? 'earned' : 'not earned yet'}`}
-                            onPress={() => openScreen('Badges/Show', {badgeId: badge.id, childId})}>
-                            <BadgeMedal badge={badge} size={56} isEarned={isEarned} />
+                            onPress={() => openScreen('Children/Badge', {badgeId: badge.id, childId})}>
+                            <BadgeMedal badge={badge} size={badges.length > 5 ? 48 : 56} isEarned={isEarned} />
                         </Touchable>
                     );
                 })}

@@ -6,6 +6,7 @@ import {BadgeMedal} from '../../components/badges/BadgeMedal';
 import {Text} from '../../components/Text';
 import {findMilestone} from '../../entities/diary/exposures';
 import type {Award, Badge} from '../../entities/types';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useCatalog} from '../../hooks/useApp';
 import {useHistory} from '../../hooks/useChild';
 import {useIsShortScreen} from '../../hooks/useScreenSize';
@@ -35,6 +36,7 @@ export function Reveal({award, badge, timeline, isSkipped}: Props) {
     const {awards} = useHistory(award.childId);
     const milestone = useMemo(() => findMilestone(award, awards, catalog), [award, awards, catalog]);
     const look = getFrameLook(award, badge);
+    useAnnouncement(badge.name);
 
     const medalStyle = useAnimatedStyle(() => {
         const times = [BURST_MS, BURST_MS + 280, BURST_MS + 430, BADGE_END_MS];
@@ -62,7 +64,7 @@ export function Reveal({award, badge, timeline, isSkipped}: Props) {
                 <BadgeMedal badge={badge} size={medalSize} rarity={award.rarity} />
             </Animated.View>
             <SlideIn timeline={timeline} startMs={COUNT_START_MS - 150} style={layout.centered}>
-                <Text variant="display" tone="white" role="heading" aria-live="polite" isCentered>
+                <Text variant="display" tone="white" role="heading" isCentered>
                     {badge.name}
                 </Text>
                 {milestone !== undefined && (

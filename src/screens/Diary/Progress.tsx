@@ -2,7 +2,7 @@ import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {LoadState} from '../../components/LoadState';
+import {LoadScreen} from '../../components/LoadScreen';
 import {Notice} from '../../components/Notice';
 import {Screen, ScrollScreen} from '../../components/Screen';
 import {ScreenList} from '../../components/ScreenList';
@@ -46,11 +46,7 @@ export function ShowProgress({childId}: ChildProps) {
     useBarButton(useDiaryExport(child));
 
     if (!isLoaded) {
-        return (
-            <ScrollScreen>
-                <LoadState />
-            </ScrollScreen>
-        );
+        return <LoadScreen />;
     }
     if (exposures.length === 0 && foodsToOffer.length === 0) {
         return (

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {Button} from '../../components/Button';
 import {FamilyList} from '../../components/FamilyList';
 import {FirstExplorerState} from '../../components/FirstExplorerState';
-import {FirstSyncGate} from '../../components/FirstSyncGate';
+import {LoadScreen} from '../../components/LoadScreen';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {TextButton} from '../../components/TextButton';
@@ -21,19 +21,21 @@ const VIEW_OPTIONS = [
 ] as const;
 
 export function Home() {
+    const hasLoaded = useAppState(state => state.sync.hasLoaded);
     const {openScreen} = useNavigation();
     const children = useAppState(state => state.children);
     const [view, setView] = useState<'explorers' | 'leaderboard'>('explorers');
     useBarButton(() => openScreen('Children/New', {}));
 
+    if (!hasLoaded) {
+        return <LoadScreen />;
+    }
     if (children.length === 0) {
         return (
-            <FirstSyncGate>
-                <FirstExplorerState
-                    title="Add your first explorer"
-                    message="Each child gets their own badges, quests and rewards."
-                />
-            </FirstSyncGate>
+            <FirstExplorerState
+                title="Add your first explorer"
+                message="Each child gets their own badges, quests and rewards."
+            />
         );
     }
 

@@ -35,7 +35,7 @@ export function ExclusionEditor({child}: {child: Child}) {
 
     const footer = (
         <>
-            <Text variant="smallLabel" tone="secondary" isCentered aria-live="polite">
+            <Text variant="smallLabel" tone="secondary" isCentered>
                 {hiddenItems ? describeHiddenItems(hiddenItems) : "We can't count what's hidden just now."} Always check
                 labels.
             </Text>

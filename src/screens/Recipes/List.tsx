@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {Chip} from '../../components/Chip';
 import {ChipScroller} from '../../components/ChipScroller';
 import {FirstExplorerState} from '../../components/FirstExplorerState';
-import {FirstSyncGate} from '../../components/FirstSyncGate';
+import {LoadScreen} from '../../components/LoadScreen';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
@@ -13,20 +13,22 @@ import {useChildSearch} from '../../hooks/useChildSearch';
 import {RecipeIdeas} from './RecipeIdeas';
 
 export function RecipeList() {
+    const hasLoaded = useAppState(state => state.sync.hasLoaded);
     const children = useAppState(state => state.children);
     const {isSearchOffered, query, setQuery, matches} = useChildSearch();
     const [chosenChildId, setChosenChildId] = useState<string | null>(null);
     const options = groupByFamily(matches.length > 0 ? matches : children).flatMap(family => family.children);
     const child = options.find(({id}) => id === chosenChildId) ?? options[0];
 
+    if (!hasLoaded) {
+        return <LoadScreen />;
+    }
     if (!child) {
         return (
-            <FirstSyncGate>
-                <FirstExplorerState
-                    title="Who are we cooking for?"
-                    message="Add a child, and the ideas will leave out what they can't have."
-                />
-            </FirstSyncGate>
+            <FirstExplorerState
+                title="Who are we cooking for?"
+                message="Add a child, and the ideas will leave out what they can't have."
+            />
         );
     }
 

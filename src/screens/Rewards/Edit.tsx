@@ -1,4 +1,6 @@
+import {useState} from 'react';
 import {TextButton} from '../../components/TextButton';
+import {pickChanges} from '../../entities/changes';
 import {useServices} from '../../hooks/useApp';
 import {useChild} from '../../hooks/useChild';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
@@ -12,7 +14,7 @@ export function EditReward({childId, rewardId}: RouteProps['Rewards/Edit']) {
     const {closeModal} = useNavigation();
     const runIfConfirmed = useConfirmedAction();
     const child = useChild(childId);
-    const reward = useReward(childId, rewardId);
+    const [reward] = useState(useReward(childId, rewardId));
 
     function archiveReward() {
         const message = 'It leaves the shop. You can restore it whenever you like.';
@@ -22,7 +24,10 @@ export function EditReward({childId, rewardId}: RouteProps['Rewards/Edit']) {
     }
 
     return (
-        <RewardForm child={child} reward={reward} onSubmit={values => rewards.updateReward(rewardId, values)}>
+        <RewardForm
+            child={child}
+            reward={reward}
+            onSubmit={values => rewards.updateReward(rewardId, pickChanges(reward, values))}>
             <TextButton label="Archive this reward" isDestructive onPress={archiveReward} />
         </RewardForm>
     );

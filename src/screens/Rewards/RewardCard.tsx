@@ -1,6 +1,6 @@
 import {useTheme} from '@rneui/themed';
 import Pencil from 'lucide-react-native/icons/pencil';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Amount} from '../../components/Amount';
 import {Card} from '../../components/Card';
 import {PictureSquare} from '../../components/PictureSquare';
@@ -14,7 +14,7 @@ import type {Child, Reward} from '../../entities/types';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useIsNarrowScreen} from '../../hooks/useScreenSize';
 import {layout} from '../../styles/layout';
-import {brandColors} from '../../styles/tokens';
+import {brandColors, radius, spacing} from '../../styles/tokens';
 import {RedeemButton} from './RedeemButton';
 
 interface Props {
@@ -46,14 +46,16 @@ export function RewardCard({reward, child, canEdit}: Props & {canEdit: boolean})
 
     const summary = (
         <>
-            <PictureSquare imageName={reward.imageName} size={60} />
+            <View>
+                <PictureSquare imageName={reward.imageName} size={60} />
+                {canEdit && (
+                    <View style={[styles.editMark, {backgroundColor: colors.surface}]}>
+                        <Pencil size={14} color={colors.textSecondary} />
+                    </View>
+                )}
+            </View>
             <View style={layout.fill}>
-                <View style={layout.tightRow}>
-                    <Text variant="heading" style={layout.shrink}>
-                        {reward.title}
-                    </Text>
-                    {canEdit && <Pencil size={14} color={colors.textSecondary} />}
-                </View>
+                <Text variant="heading">{reward.title}</Text>
                 <View style={layout.tightRow}>
                     <Amount amount={reward.cost} currency={child.currency} variant="subheading" />
                     <SavingsProgress reward={reward} child={child} />
@@ -78,3 +80,13 @@ export function RewardCard({reward, child, canEdit}: Props & {canEdit: boolean})
         </Card>
     );
 }
+
+const styles = StyleSheet.create({
+    editMark: {
+        position: 'absolute',
+        right: -spacing.xs,
+        bottom: -spacing.xs,
+        padding: spacing.xs,
+        borderRadius: radius.round,
+    },
+});

@@ -3,7 +3,6 @@ import {RowContent} from '../../components/RowContent';
 import {TextButton} from '../../components/TextButton';
 import {canRevokeMembership} from '../../entities/permissions';
 import type {Child, Membership} from '../../entities/types';
-import {joinCaption} from '../../entities/wording';
 import {useServices, useUser} from '../../hooks/useApp';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {ROLE_DETAILS} from './roles';
@@ -13,6 +12,7 @@ export function MemberRow({member, child}: {member: Membership; child: Child}) {
     const runIfConfirmed = useConfirmedAction();
     const isCurrentUser = useUser().id === member.userId;
     const name = member.displayName ?? 'Member';
+    const roleLabel = member.isFamilyOwner ? 'Parent' : ROLE_DETAILS[member.role].label;
 
     function revokeMember() {
         const message = `They'll lose access to ${child.name} straight away. What they logged stays in the diary.`;
@@ -24,7 +24,7 @@ export function MemberRow({member, child}: {member: Membership; child: Child}) {
     return (
         <RowContent
             title={isCurrentUser ? `${name} (you)` : name}
-            subtitle={joinCaption([member.isFamilyOwner ? 'Parent' : ROLE_DETAILS[member.role].label, member.email])}
+            subtitle={member.email === null ? roleLabel : `${roleLabel}\n${member.email}`}
             leading={<InitialsAvatar name={name} size={44} />}>
             {!isCurrentUser && canRevokeMembership(child, member) && (
                 <TextButton label="Remove" accessibilityLabel={`Remove ${name}`} isDestructive onPress={revokeMember} />

@@ -6,26 +6,27 @@ import {ScrollScreen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {getBadgeFood} from '../../entities/catalog';
 import {RARITY_LABELS} from '../../entities/diary/labels';
-import type {Badge} from '../../entities/types';
 import {isBadgeAwardable, isBadgeExcluded} from '../../entities/visibility';
 import {formatCount, joinCaption} from '../../entities/wording';
 import {useCatalog, useIsChildMode} from '../../hooks/useApp';
 import {useChild, useHistory, useLedgerSummary} from '../../hooks/useChild';
 import {useNow} from '../../hooks/useNow';
+import type {RouteProps} from '../../navigation/routeProps';
 import {FoodTimelineLink} from '../Diary/FoodTimelineLink';
 import {ItemUnavailable} from '../Errors/ItemUnavailable';
 
 /** A badge as one child knows it: how often they earned it, and the facts that they have found. */
-export function ChildBadgeDetail({badge, childId}: {badge: Badge; childId: string}) {
+export function ShowChildBadge({badgeId, childId}: RouteProps['Children/Badge']) {
     const child = useChild(childId);
     const catalog = useCatalog();
     const now = useNow();
     const isChildMode = useIsChildMode();
-    const earned = useLedgerSummary(childId).earnedBadges.get(badge.id);
+    const earned = useLedgerSummary(childId).earnedBadges.get(badgeId);
     const openedAwards = useHistory(childId).awards.filter(
-        ({badgeId, state}) => badgeId === badge.id && state === 'opened',
+        award => award.badgeId === badgeId && award.state === 'opened',
     );
-    if (isBadgeExcluded(badge, child, catalog)) {
+    const badge = catalog.badgesById.get(badgeId);
+    if (!badge || isBadgeExcluded(badge, child, catalog)) {
         return <ItemUnavailable />;
     }
     const foundFacts = [...new Set(openedAwards.map(award => award.triviaShown))];
