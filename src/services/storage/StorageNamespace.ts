@@ -1,3 +1,4 @@
+import {chunkItems} from '../../entities/lists';
 import type {KeyValueStorage} from '../device';
 import {SessionEndedError, StorageFullError} from '../errors';
 import {Mutex} from '../Mutex';
@@ -68,10 +69,7 @@ export class StorageNamespace {
     }
 
     private createKeyBatches(keys: string[]): string[][] {
-        const batches: string[][] = [];
-        for (let start = 0; start < keys.length; start += MAX_KEYS_PER_CALL) {
-            batches.push(keys.slice(start, start + MAX_KEYS_PER_CALL).map(key => this.prefix + key));
-        }
-        return batches;
+        const prefixedKeys = keys.map(key => this.prefix + key);
+        return chunkItems(prefixedKeys, MAX_KEYS_PER_CALL);
     }
 }
