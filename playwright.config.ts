@@ -24,7 +24,11 @@ export default defineConfig({
         actionTimeout: MINUTE_MS / 2,
         screenshot: 'only-on-failure',
     },
-    projects: [{name: 'acceptance', testDir: 'e2e/acceptance'}],
+    projects: [
+        {name: 'acceptance', testDir: 'e2e/acceptance'},
+        {name: 'screenshots', testDir: 'e2e/screenshots', timeout: 10 * MINUTE_MS},
+        {name: 'benchmark', testDir: 'e2e/benchmark', timeout: 30 * MINUTE_MS, workers: 1},
+    ],
     webServer: [
         {
             name: 'server',

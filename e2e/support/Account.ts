@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {openAsBlob} from 'node:fs';
 import path from 'node:path';
 import createClient, {type Client} from 'openapi-fetch';
-import type {Award, Child, Invitation, Rarity, Reward} from '../../src/entities/types';
+import type {Award, Child, Invitation, Rarity, Redemption, Reward} from '../../src/entities/types';
 import type {components, paths} from '../../src/generated/api';
 import {createEmailAddress} from './emails';
 import {AWARD_ID_SUFFIXES} from './rarity';
@@ -89,6 +89,11 @@ export class Account {
 
     createReward(child: Child, title: string, cost: number): Promise<Reward> {
         return readData(this.client.POST('/rewards', {body: {childId: child.id, title, cost}}));
+    }
+
+    redeemReward({id, cost}: Reward): Promise<Redemption> {
+        const body = {id: randomUUID(), rewardId: id, expectedCost: cost, pin: PIN};
+        return readData(this.client.POST('/redemptions', {body}));
     }
 
     async createBadge(name: string, foodId: string): Promise<Schemas['CustomBadgeRead']> {
