@@ -1,11 +1,13 @@
 from asyncio import Semaphore
 from dataclasses import dataclass, field
+from uuid import UUID
 
 from nibblecrate.auth.providers.identity import IdentityVerifier
 from nibblecrate.catalog.cache import CatalogCache
 from nibblecrate.config import Settings
 from nibblecrate.database import Database
 from nibblecrate.live.hub import LiveHub
+from nibblecrate.live.merging_queue import MergingQueue
 from nibblecrate.mail.mailer import Mailer
 
 # Decoding a 50-megapixel image can take over 600 MB.
@@ -22,4 +24,5 @@ class AppContext:
     identity_verifier: IdentityVerifier
     catalog_cache: CatalogCache = field(default_factory=CatalogCache)
     live_hub: LiveHub = field(default_factory=LiveHub)
+    changed_child_ids: MergingQueue[UUID] = field(default_factory=MergingQueue)
     image_semaphore: Semaphore = field(default_factory=lambda: Semaphore(MAX_CONCURRENT_IMAGES))

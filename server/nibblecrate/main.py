@@ -19,6 +19,7 @@ from nibblecrate.links.log_filter import install_query_string_filter
 from nibblecrate.links.router import create_links_router
 from nibblecrate.links.settings import LinkSettings
 from nibblecrate.live.listener import listen_for_events
+from nibblecrate.live.publisher import publish_changes
 from nibblecrate.mail.mailer import Mailer
 from nibblecrate.mail.smtp import SmtpMailer, SmtpSettings
 
@@ -28,6 +29,9 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     async with aclosing(context.database), asyncio.TaskGroup() as tasks:
         listener = tasks.create_task(listen_for_events(settings=context.settings, hub=context.live_hub))
+        publisher = tasks.create_task(
+            publish_changes(database=context.database, changed_child_ids=context.changed_child_ids)
+        )
         scheduler = create_scheduler(context.database)
         scheduler.start()
         try:
@@ -35,6 +39,7 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
         finally:
             scheduler.shutdown()
             listener.cancel()
+            publisher.cancel()
 
 
 def create_app(

@@ -13,7 +13,9 @@ router = APIRouter(prefix="/awards", tags=["awards"])
 async def create_award(body: AwardCreate, session_id: ClaimedSessionIdDep, context: ContextDep) -> AwardRead:
     # The service checks the session in its own read and writes in one statement, which saves three round trips.
     async with context.database.autocommit_engine.connect() as connection:
-        return await creation.create_award(connection=connection, session_id=session_id, body=body)
+        award = await creation.create_award(connection=connection, session_id=session_id, body=body)
+    context.changed_child_ids.add_items(award.child_id)
+    return award
 
 
 @router.patch("/{id}")

@@ -9,7 +9,6 @@ from nibblecrate.badges.models import FamilyBadge
 from nibblecrate.catalog.models import Badge
 from nibblecrate.children.access import is_active_membership_of, select_visible_children_for_update
 from nibblecrate.children.models import Child
-from nibblecrate.children.revisions import build_member_notify_call
 from nibblecrate.memberships.models import Membership
 
 # Reads all that validation needs. It returns no row for an ended session, null child columns for a child that the
@@ -61,9 +60,9 @@ UPDATED_CHILD = (
     update(Child)
     .where(Child.id == INSERTED_AWARD.c.child_id)
     .values(revision=INSERTED_AWARD.c.revision)
-    .returning(Child.id, Child.revision)
+    .returning(Child.revision)
     .cte("updated_child")
 )
-# Atomically locks the child, inserts the award, increments the revision and notifies the members. It does nothing,
-# and returns no row, when the author has lost access, the currency was switched, or the award's id is stored.
-INSERT_AWARD = select(UPDATED_CHILD.c.revision, build_member_notify_call(UPDATED_CHILD.c.id))
+# Atomically locks the child, inserts the award, and increments and returns the revision. It does nothing, and
+# returns no row, when the author has lost access, the currency was switched, or the award's id is stored.
+INSERT_AWARD = select(UPDATED_CHILD.c.revision)

@@ -1,9 +1,8 @@
 """A child's revision, which every write increments, and the event that makes its members pull."""
 
 from collections.abc import Sequence
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, func, select
+from sqlalchemy import ColumnElement, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nibblecrate.auth.sessions import Caller
@@ -12,14 +11,15 @@ from nibblecrate.enums import MembershipStatus
 from nibblecrate.live.events import SEPARATOR, EventType, build_notify_call, publish_event
 from nibblecrate.memberships.models import Membership
 
-
-def build_member_notify_call(child_id: UUID | ColumnElement[UUID]) -> ColumnElement[None]:
-    joined_member_ids = (
-        select(func.aggregate_strings(Membership.user_id.cast(Text), SEPARATOR))
-        .where(Membership.child_id == child_id, Membership.status == MembershipStatus.ACTIVE)
-        .scalar_subquery()
-    )
-    return build_notify_call(event_type=EventType.CHANGED, joined_recipient_ids=joined_member_ids)
+JOINED_MEMBER_IDS = (
+    select(func.aggregate_strings(Membership.user_id.cast(Text), SEPARATOR))
+    .where(Membership.child_id == Child.id, Membership.status == MembershipStatus.ACTIVE)
+    .scalar_subquery()
+)
+# One event for each child keeps every payload far below NOTIFY's limit of 7,999 bytes.
+NOTIFY_MEMBERS = select(build_notify_call(event_type=EventType.CHANGED, joined_recipient_ids=JOINED_MEMBER_IDS)).where(
+    Child.id.in_(bindparam("child_ids"))
+)
 
 
 async def record_change(*, session: AsyncSession, child: Child, changed_entry: HistoryEntry | None = None) -> None:
@@ -27,7 +27,7 @@ async def record_change(*, session: AsyncSession, child: Child, changed_entry: H
     child.revision += 1
     if changed_entry is not None:
         changed_entry.revision = child.revision
-    await session.execute(select(build_member_notify_call(child.id)))
+    await session.execute(NOTIFY_MEMBERS, {"child_ids": [child.id]})
 
 
 async def record_change_to_children(*, session: AsyncSession, condition: ColumnElement[bool]) -> Sequence[Child]:
@@ -36,8 +36,7 @@ async def record_change_to_children(*, session: AsyncSession, condition: ColumnE
     children = result.all()
     for child in children:
         child.revision += 1
-    child_ids = [child.id for child in children]
-    await session.execute(select(build_member_notify_call(Child.id.expression)).where(Child.id.in_(child_ids)))
+    await session.execute(NOTIFY_MEMBERS, {"child_ids": [child.id for child in children]})
     return children
 
 

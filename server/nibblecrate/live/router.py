@@ -39,7 +39,7 @@ async def wait_for_disconnect(websocket: WebSocket) -> None:
 
 
 async def forward_events(*, websocket: WebSocket, subscription: Subscription) -> None:
-    while EventType.SESSION_ENDED not in (events := await subscription.take_events()):
+    while EventType.SESSION_ENDED not in (events := await subscription.take_items()):
         for event_type in sorted(events):
             await websocket.send_json({"type": event_type})
     raise SessionEndedError

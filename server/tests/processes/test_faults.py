@@ -145,3 +145,16 @@ async def test_open_socket_is_told_to_pull_after_the_listener_reconnects(databas
 
     assert events == [{"type": "changed"}, {"type": "notification"}]
     await wait_until_healthy(server)
+
+
+async def test_live_updates_resume_after_connections_were_cut_under_load(database_url, server, parent, child, stranger):
+    other_child = await stranger.create_child()
+    async with server.subscribe(stranger.session_token) as websocket:
+        async with run_load(child, [parent]):
+            await terminate_connections(database_url)
+        while await receive_event(websocket) != {"type": "notification"}:
+            continue
+
+        await stranger.create_award(other_child)
+
+        assert await receive_event(websocket) == {"type": "changed"}

@@ -69,7 +69,7 @@ async def test_revoked_carer_hears_of_no_later_change(second_server, parent, car
         await revoke_member(parent, carer)
         await receive_event(websocket)
 
-        await parent.create_award(child)
+        await parent.create_opened_award(child)
         await parent.patch("/account", {"displayName": "Kim"})
 
         # Events arrive in commit order, so any event of the writes above would precede the close.
