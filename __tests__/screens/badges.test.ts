@@ -1,5 +1,5 @@
 import {launchSignedIn, parent, server} from '../support/app';
-import {openProfile} from '../support/flows';
+import {openProfile, sealCrate} from '../support/flows';
 import {
     advanceTime,
     getButton,
@@ -94,6 +94,15 @@ describe('a limited edition', () => {
         await openPicker();
 
         expect(getButton('Picnic Time')).toHaveTextContent(/12 days left/);
+    });
+
+    test('can be awarded within its window', async () => {
+        server.addChild(parent);
+        await launchSignedIn();
+
+        await sealCrate('Picnic Time');
+
+        expect(server.database.awards).toMatchObject([{badgeId: 'limited-picnic'}]);
     });
 
     test('leaves the open picker when its window closes', async () => {

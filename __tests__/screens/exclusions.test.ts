@@ -1,3 +1,4 @@
+import {BadgeMedal} from '../../src/components/badges/BadgeMedal';
 import {launchAsMember, launchSignedIn, parent, server, setOnline} from '../support/app';
 import {launchInChildMode, openAwardForm, openChildMenu, openProfile, revealCrate} from '../support/flows';
 import {
@@ -132,6 +133,23 @@ describe('with peanuts excluded', () => {
         expect(getText('A sealed crate holds a food that is now left out for Mia.')).toBeOnTheScreen();
     });
 
+    test('the adult can take that crate back', async () => {
+        const award = server.addAward(child, {badgeId: 'peanut-butter', state: 'sealed'});
+        await launchSignedIn();
+
+        await pressButtons('Review', 'Undo this award');
+
+        expect(award.state).toBe('voided');
+    });
+
+    test("the child's card shows no peanut medal", async () => {
+        server.addAward(child);
+
+        await launchSignedIn();
+
+        expect(screen.UNSAFE_getAllByType(BadgeMedal).map(medal => medal.props.badge.id)).toEqual(['carrot']);
+    });
+
     test('a carer can read the exclusions, and cannot change them', async () => {
         await launchAsMember(child);
 
@@ -152,6 +170,17 @@ test('a food that is excluded while step 3 is open cannot be sealed', async () =
 
     expect(screen.getByRole('alert')).toHaveTextContent("That badge isn't available right now.");
     expect(server.database.awards).toEqual([]);
+});
+
+test("a badge's open screen closes when its food is excluded", async () => {
+    const child = server.addChild(parent);
+    await launchSignedIn();
+    await openProfile('Quests');
+    await pressButton('Carrot, not earned yet');
+
+    await runUntilIdle(() => server.updateChild(child, {excludedFoodIds: ['carrot']}));
+
+    expect(getText("This isn't here any more")).toBeOnTheScreen();
 });
 
 describe('Food settings', () => {

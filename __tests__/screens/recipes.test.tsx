@@ -134,6 +134,12 @@ describe('the browser', () => {
         expect(getText("Links to other websites don't open here")).toBeOnTheScreen();
     });
 
+    test('reports a page that redirects to another site', async () => {
+        await runUntilIdle(() => getWebViewProps().isUrlAllowed('https://shop.example.org/'));
+
+        expect(getText("The page didn't load")).toBeOnTheScreen();
+    });
+
     test('closes the page when one of its ingredients is excluded', async () => {
         await runUntilIdle(() => server.updateChild(child, {excludedFoodIds: ['cucumber']}));
 

@@ -1,13 +1,12 @@
 /** Runs the whole app on the navigation library's mock, with a new server, device and clock for each test. */
 import './libraryMocks';
 import {render} from '@testing-library/react-native';
-import {memo} from 'react';
 import {ApplicationMock, mockNativeComponents} from 'react-native-navigation/Mock';
 import {createFakeDevice} from '../../dev/fakes/createFakeDevice';
 import {FakePushService} from '../../dev/fakes/FakePushService';
 import {FakeServer} from '../../dev/fakes/server/FakeServer';
-import {createNativeNavigator} from '../../src/native/navigation/createNativeNavigator';
 import {startApp} from '../../src/startApp';
+import {createTestNavigator} from './navigator';
 import {runUntilIdle} from './screen';
 
 /** Wednesday 13 January 2027, 18:00 in the local time zone. */
@@ -23,12 +22,6 @@ export let pushService;
 export let parent;
 export let services;
 let renderResult;
-
-/** On a phone each screen is a React root. Without `memo`, the mock would render all of them at every transition. */
-function createNavigator() {
-    const navigator = createNativeNavigator();
-    return {...navigator, registerScreen: (name, Host) => navigator.registerScreen(name, memo(Host))};
-}
 
 async function quitApp() {
     renderResult?.unmount();
@@ -55,7 +48,7 @@ export async function launchApp() {
     mockNativeComponents();
     const {apiUrl, fetch, createWebSocket} = server;
     const dependencies = {apiUrl, fetch, createWebSocket, device, createPushService: () => pushService};
-    const runEntryPoint = () => (services = startApp({...dependencies, navigator: createNavigator()}));
+    const runEntryPoint = () => (services = startApp({...dependencies, navigator: createTestNavigator()}));
     renderResult = render(<ApplicationMock entryPoint={runEntryPoint} />);
     await runUntilIdle();
 }

@@ -41,7 +41,7 @@ export function queryButton(name) {
     return screen.queryByRole('button', {name});
 }
 
-/** Returns the accessibility labels of the buttons that match `name`, in screen order. */
+/** Returns the accessibility labels of the buttons that match `name`, in the order of the tree. */
 export function listButtonLabels(name) {
     return screen.queryAllByRole('button', {name}).map(button => button.props.accessibilityLabel);
 }
