@@ -23,6 +23,14 @@ test('child mode', async ({launchApp}) => {
         await captureScreen(app, routeName, 'full');
         await app.tapControl('Back');
     }
+    await app.tapControl('Ideas');
+    await app
+        .getControl(/^Open the recipe/)
+        .first()
+        .click();
+    await captureScreen(app, 'Recipes/Show', 'child-mode');
+    await app.tapControl('Back');
+    await app.tapControl('Back');
     await app.tapControl('Grown-ups');
     await captureScreen(app, 'ChildMode/Leave', 'full');
 });

@@ -44,6 +44,13 @@ test('a 30-character name with a 5-digit balance', async ({parent, launchApp}) =
     await captureScreen(app, 'ChildMode/Rewards', 'long-name');
 });
 
+test('a child whose exclusions hide every quest', async ({parent, launchApp}) => {
+    await parent.createChild({excludedCategories: ['vegetables', 'fruit', 'grains', 'protein', 'dairy', 'dishes']});
+    const app = await launchApp(parent);
+    await openProfile(app, 'Mia', 'Quests');
+    await captureScreen(app, 'Children/Show', 'quests-empty');
+});
+
 test('a screen that fails to render', async ({parent, launchApp}) => {
     const catalog = await parent.readCatalog();
     const json = {...catalog, badges: catalog.badges.map(badge => ({...badge, trivia: null}))};
@@ -64,7 +71,7 @@ test('a food that is excluded while its badge is open and sealed in a crate', as
     await app.tapControl('Target: Peanuts');
     await parent.updateChild(mia, {excludedAllergens: ['peanut']});
     await app.getControl('Go back').waitFor();
-    await captureScreen(app, 'Badges/Show', 'unavailable');
+    await captureScreen(app, 'Children/Badge', 'unavailable');
     await app.tapControl('Go back');
     await captureScreen(app, 'Family/Home', 'excluded-crate');
 });

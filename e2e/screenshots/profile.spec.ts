@@ -9,7 +9,7 @@ test('a profile', async ({launchApp}) => {
     await openProfile(app, 'Mia');
     await captureScreen(app, 'Children/Show', 'full');
     await app.tapControl(/^Broccoli, earned/);
-    await captureScreen(app, 'Badges/Show', 'earned');
+    await captureScreen(app, 'Children/Badge', 'earned');
     await app.tapControl('Back');
 
     for (const sectionName of ['Badges', 'Quests', 'Rewards', 'History']) {
@@ -53,7 +53,7 @@ test('a profile without history', async ({parent, launchApp}) => {
         .getControl(/not earned yet$/)
         .first()
         .click();
-    await captureScreen(app, 'Badges/Show', 'unearned');
+    await captureScreen(app, 'Children/Badge', 'unearned');
     await app.tapControl('Every try of this food');
     await captureScreen(app, 'Diary/Food', 'empty');
 });
