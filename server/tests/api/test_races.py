@@ -5,7 +5,7 @@ import asyncio
 import pytest
 
 from dev.client import build_award_body
-from tests.helpers import get_error, revoke_member, wait_until
+from tests.helpers import get_error, get_values, revoke_member, wait_until
 
 COUNT_WAITING_REQUESTS = """
     SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
@@ -85,3 +85,17 @@ async def test_replay_behind_its_original_returns_the_original(queue_behind_lock
     original, replay = await queue_behind_lock(parent.post("/awards", body), parent.post("/awards", body))
 
     assert (replay.json(), (await parent.get_child(child))["revision"]) == (original.json(), 2)
+
+
+async def test_two_members_opening_a_quests_last_two_crates_get_one_quest_crate(
+    queue_behind_lock, parent, carer, child
+):
+    carrot_award = await parent.create_award(child, badgeId="carrot")
+    cucumber_award = await parent.create_award(child, badgeId="cucumber")
+
+    await queue_behind_lock(
+        parent.update_award(carrot_award, state="opened"), carer.update_award(cucumber_award, state="opened")
+    )
+
+    awards = (await parent.get_history(child))["awards"]
+    assert get_values(awards, "badgeId") == ["carrot", "cucumber", "quest-crunch-club"]
