@@ -1,5 +1,7 @@
 module.exports = {
-    presets: ['module:@react-native/babel-preset'],
-    // zod needs the first plugin. The worklets plugin has to come last.
-    plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+    // With the runtime's version known, Babel imports its newer helpers rather than copying them into each module.
+    presets: [
+        ['module:@react-native/babel-preset', {enableBabelRuntime: require('@babel/runtime/package.json').version}],
+    ],
+    plugins: ['react-native-worklets/plugin'],
 };

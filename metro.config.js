@@ -1,9 +1,10 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {withSentryConfig} = require('@sentry/react-native/metro');
 
 const defaultConfig = getDefaultConfig(__dirname);
 const {assetExts, sourceExts} = defaultConfig.resolver;
 
-module.exports = mergeConfig(defaultConfig, {
+const config = mergeConfig(defaultConfig, {
     transformer: {babelTransformerPath: require.resolve('react-native-svg-transformer/react-native')},
     resolver: {
         assetExts: assetExts.filter(extension => extension !== 'svg'),
@@ -11,3 +12,6 @@ module.exports = mergeConfig(defaultConfig, {
         blockList: [/[/\\]server[/\\]\.(venv|mypy_cache)[/\\]/],
     },
 });
+
+// Sentry's session replay and feedback form work only in a browser.
+module.exports = withSentryConfig(config, {includeWebReplay: false, includeWebFeedback: false});

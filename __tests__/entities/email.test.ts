@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import {emailSchema} from '../../src/entities/email';
 
 test.each([
@@ -5,12 +6,12 @@ test.each([
     ["o'neil+mia@mail.example.co.uk", "o'neil+mia@mail.example.co.uk"],
     ['zoë@bücher.example', 'zoë@bücher.example'],
 ])('accepts "%s"', (text, expectedAddress) => {
-    expect(emailSchema.parse(text)).toBe(expectedAddress);
+    expect(v.parse(emailSchema, text)).toBe(expectedAddress);
 });
 
 test.each(['', 'gran', 'gran@example', 'gran@example,com', 'gran@example.com.', 'gran @example.com'])(
     'refuses "%s"',
     text => {
-        expect(emailSchema.safeParse(text).success).toBe(false);
+        expect(v.safeParse(emailSchema, text).success).toBe(false);
     },
 );

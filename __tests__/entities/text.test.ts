@@ -1,17 +1,18 @@
+import * as v from 'valibot';
 import {countCodePoints, createTextSchema} from '../../src/entities/text';
 
-const getMessages = (schema, text) => schema.safeParse(text).error?.issues.map(issue => issue.message) ?? [];
+const getMessages = (schema, text) => v.safeParse(schema, text).issues?.map(issue => issue.message) ?? [];
 
 test('counts an emoji as one code point and outer spaces as none', () => {
     expect(countCodePoints(' Mia🥕 ')).toBe(4);
 });
 
 test('a text schema accepts the limit in emoji and trims the value', () => {
-    expect(createTextSchema(3).parse(' 🥕🥕🥕 ')).toBe('🥕🥕🥕');
+    expect(v.parse(createTextSchema(3), ' 🥕🥕🥕 ')).toBe('🥕🥕🥕');
 });
 
 test('a text schema is optional without a required message', () => {
-    expect(createTextSchema(3).parse(' ')).toBe('');
+    expect(v.parse(createTextSchema(3), ' ')).toBe('');
 });
 
 test.each([

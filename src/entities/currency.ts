@@ -19,7 +19,7 @@ export function convertAmount(amount: number, from: Currency, to: Currency, roun
 }
 
 /** Returns "star" for 1 and "stars" for any other `amount`. */
-export function formatUnit(amount: number, currency: Currency): string {
+function formatUnit(amount: number, currency: Currency): string {
     return amount === 1 ? SINGULAR_UNITS[currency] : currency;
 }
 

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as v from 'valibot';
 
 /** The server's limits, in code points after trimming. */
 export const MAX_TEXT_LENGTHS = {
@@ -22,13 +22,14 @@ function isStorableText(text: string): boolean {
 }
 
 /** Returns the schema of a trimmed form field. The field is optional unless `requiredMessage` is given. */
-export function createTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
-    return z
-        .string()
-        .trim()
-        .refine(text => requiredMessage === undefined || text !== '', requiredMessage)
-        .refine(text => countCodePoints(text) <= maxLength, `Please use ${maxLength} characters or fewer`)
-        .refine(isStorableText, "There's a character here that can't be saved");
+export function createTextSchema(maxLength: number, requiredMessage?: string): v.GenericSchema<string> {
+    return v.pipe(
+        v.string(),
+        v.trim(),
+        v.check(text => requiredMessage === undefined || text !== '', requiredMessage),
+        v.check(text => countCodePoints(text) <= maxLength, `Please use ${maxLength} characters or fewer`),
+        v.check(isStorableText, "There's a character here that can't be saved"),
+    );
 }
 
 /** Removes the differences that a search ignores: case, accents, punctuation and repeated spaces. */

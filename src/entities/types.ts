@@ -3,7 +3,6 @@ import type {components} from '../generated/api';
 export type Schemas = components['schemas'];
 
 export type Allergen = Schemas['Allergen'];
-export type ChildRole = Schemas['ChildRole'];
 export type Currency = Schemas['Currency'];
 export type ErrorCode = Schemas['ErrorCode'];
 export type ExposureLevel = Schemas['ExposureLevel'];

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as v from 'valibot';
 
 /** Reads digits as people type them, such as " 1,500". Returns NaN for anything else, a decimal comma included. */
 function parseWholeNumber(text: string): number {
@@ -10,9 +10,14 @@ function parseWholeNumber(text: string): number {
 }
 
 /** Returns the schema of a text field that holds a whole number from `minimum` to `maximum`. */
-export function createWholeNumberSchema(minimum: number, maximum: number, message: string): z.ZodType<number, string> {
-    return z
-        .string()
-        .transform(parseWholeNumber)
-        .refine(value => value >= minimum && value <= maximum, message);
+export function createWholeNumberSchema(
+    minimum: number,
+    maximum: number,
+    message: string,
+): v.GenericSchema<string, number> {
+    return v.pipe(
+        v.string(),
+        v.transform(parseWholeNumber),
+        v.check(value => value >= minimum && value <= maximum, message),
+    );
 }

@@ -11,3 +11,6 @@ export const EXPOSURE_LABELS: Record<ExposureLevel, string> = {
 export const RATING_LABELS: Record<Rating, string> = {liked: 'Liked it', neutral: 'It was OK', disliked: 'Not yet'};
 
 export const RARITY_LABELS: Record<Rarity, string> = {common: 'Common', rare: 'Rare', superRare: 'Super rare'};
+
+export const EXPOSURE_LEVELS = Object.keys(EXPOSURE_LABELS) as ExposureLevel[];
+export const RATINGS = Object.keys(RATING_LABELS) as Rating[];

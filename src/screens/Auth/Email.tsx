@@ -1,6 +1,6 @@
-import {zodResolver} from '@hookform/resolvers/zod';
+import {valibotResolver} from '@hookform/resolvers/valibot';
 import {useForm} from 'react-hook-form';
-import {z} from 'zod';
+import * as v from 'valibot';
 import {ActionFooter} from '../../components/ActionFooter';
 import {EMAIL_FIELD_PROPS} from '../../components/emailFieldProps';
 import {FormField} from '../../components/FormField';
@@ -11,7 +11,7 @@ import {useAction} from '../../hooks/useAction';
 import {useServices} from '../../hooks/useApp';
 import {useNavigation} from '../../hooks/useNavigation';
 
-const resolver = zodResolver(z.object({email: emailSchema}));
+const resolver = valibotResolver(v.object({email: emailSchema}));
 
 export function EnterEmail() {
     const {session} = useServices();

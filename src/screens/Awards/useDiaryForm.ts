@@ -1,25 +1,20 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm, type UseFormReturn} from 'react-hook-form';
-import {z} from 'zod';
+import type {UseFormReturn} from 'react-hook-form';
+import * as v from 'valibot';
+import {EXPOSURE_LEVELS, RATINGS} from '../../entities/diary/labels';
 import type {AwardDetails} from '../../entities/operations';
 import {createTextSchema, MAX_TEXT_LENGTHS} from '../../entities/text';
-import type {ExposureLevel, Rating} from '../../entities/types';
-import {useDiscardGuard} from '../../hooks/useScreen';
+import {useGuardedForm} from '../../hooks/useGuardedForm';
 
-const diarySchema = z.object({
+const diarySchema = v.object({
     note: createTextSchema(MAX_TEXT_LENGTHS.note),
-    exposureLevel: z.custom<ExposureLevel | null>(),
-    rating: z.custom<Rating | null>(),
-    tastingDate: z.string(),
+    exposureLevel: v.nullable(v.picklist(EXPOSURE_LEVELS)),
+    rating: v.nullable(v.picklist(RATINGS)),
+    tastingDate: v.string(),
 });
 
-export type DiaryValues = z.infer<typeof diarySchema>;
+export type DiaryValues = v.InferOutput<typeof diarySchema>;
 
 export function useDiaryForm({note, exposureLevel, rating, tastingDate}: AwardDetails): UseFormReturn<DiaryValues> {
-    const form = useForm({
-        resolver: zodResolver(diarySchema),
-        defaultValues: {note: note ?? '', exposureLevel, rating, tastingDate},
-    });
-    useDiscardGuard(form.formState.isDirty);
+    const form = useGuardedForm(diarySchema, {note: note ?? '', exposureLevel, rating, tastingDate});
     return form;
 }

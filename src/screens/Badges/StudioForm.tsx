@@ -1,5 +1,4 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useController, useForm} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import {ActionFooter} from '../../components/ActionFooter';
 import {FieldError} from '../../components/FieldError';
 import {FormField} from '../../components/FormField';
@@ -11,7 +10,7 @@ import {useAction} from '../../hooks/useAction';
 import {useCatalog, useServices} from '../../hooks/useApp';
 import {useFeedback} from '../../hooks/useFeedback';
 import {useNavigation} from '../../hooks/useNavigation';
-import {useDiscardGuard} from '../../hooks/useScreen';
+import {useGuardedForm} from '../../hooks/useGuardedForm';
 import {badgeSchema, type BadgeValues} from './badgeSchema';
 import {FactFields} from './FactFields';
 import {PictureField} from './PictureField';
@@ -20,13 +19,14 @@ export function StudioForm({onCreate}: {onCreate: (badgeId: string) => void}) {
     const {badges} = useServices();
     const {openScreen} = useNavigation();
     const playFeedback = useFeedback();
-    const {control, handleSubmit, formState} = useForm({
-        resolver: zodResolver(badgeSchema),
-        defaultValues: {image: undefined, name: '', foodId: '', facts: [{text: ''}]},
+    const {control, handleSubmit, formState} = useGuardedForm(badgeSchema, {
+        image: undefined,
+        name: '',
+        foodId: '',
+        facts: [{text: ''}],
     });
     const foodField = useController({control, name: 'foodId'}).field;
     const food = useCatalog().foodsById.get(foodField.value);
-    useDiscardGuard(formState.isDirty);
 
     const create = useAction(async ({facts, ...values}: BadgeValues) => {
         const trivia = facts.map(({text}) => text).filter(text => text !== '');

@@ -1,19 +1,20 @@
-import {z} from 'zod';
+import * as v from 'valibot';
 import {createTextSchema, MAX_TEXT_LENGTHS} from '../../entities/text';
 import type {PickedImage} from '../../services/device';
 
 export const MAX_FACT_COUNT = 5;
 
-export const badgeSchema = z.object({
-    image: z.custom<PickedImage>(image => image !== undefined, 'Please add a picture'),
+export const badgeSchema = v.object({
+    image: v.custom<PickedImage>(image => image !== undefined, 'Please add a picture'),
     name: createTextSchema(MAX_TEXT_LENGTHS.badgeName, 'Please name the badge'),
-    foodId: z.string().min(1, 'Please choose a food'),
-    facts: z
-        .array(z.object({text: createTextSchema(MAX_TEXT_LENGTHS.triviaFact)}))
-        .refine(facts => facts.some(({text}) => text !== ''), {
-            message: 'Please write at least one fact',
-            path: [0, 'text'],
-        }),
+    foodId: v.pipe(v.string(), v.nonEmpty('Please choose a food')),
+    facts: v.pipe(
+        v.array(v.object({text: createTextSchema(MAX_TEXT_LENGTHS.triviaFact)})),
+        v.forward(
+            v.check(facts => facts.some(({text}) => text !== ''), 'Please write at least one fact'),
+            [0, 'text'],
+        ),
+    ),
 });
 
-export type BadgeValues = z.infer<typeof badgeSchema>;
+export type BadgeValues = v.InferOutput<typeof badgeSchema>;

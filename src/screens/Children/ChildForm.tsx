@@ -1,6 +1,5 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import {ActionFooter} from '../../components/ActionFooter';
 import {AllergenGrid} from '../../components/AllergenGrid';
 import {CURRENCY_IMAGE_NAMES} from '../../components/Amount';
@@ -18,7 +17,7 @@ import {AVATARS} from '../../entities/avatars';
 import type {Currency} from '../../entities/types';
 import {useAction} from '../../hooks/useAction';
 import {useNow} from '../../hooks/useNow';
-import {useDiscardGuard} from '../../hooks/useScreen';
+import {useGuardedForm} from '../../hooks/useGuardedForm';
 import {type ChildFormInput, type ChildFormValues, createChildSchema} from './childSchema';
 
 const CURRENCY_OPTIONS = [
@@ -35,17 +34,13 @@ interface Props {
 
 export function ChildForm({defaultValues, currencyBlockMessage, onSubmit}: Props) {
     const currentYear = useNow().getFullYear();
-    const {control, handleSubmit, formState} = useForm({
-        resolver: zodResolver(createChildSchema(currentYear)),
-        defaultValues,
-    });
+    const {control, handleSubmit} = useGuardedForm(createChildSchema(currentYear), defaultValues);
     const currency = useController({control, name: 'currency'}).field;
     const avatarColor = useController({control, name: 'avatarColor'}).field;
     const allergens = useController({control, name: 'excludedAllergens'}).field;
     const [areAllergensShown, setAreAllergensShown] = useState(false);
     const [wasSwitchRefused, setWasSwitchRefused] = useState(false);
     const save = useAction(onSubmit);
-    useDiscardGuard(formState.isDirty);
 
     function selectCurrency(value: Currency) {
         const isRefused = currencyBlockMessage !== undefined && value !== defaultValues.currency;

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as v from 'valibot';
 import {ALLERGENS} from '../../entities/allergens';
 import {createTextSchema, MAX_TEXT_LENGTHS} from '../../entities/text';
 import {createWholeNumberSchema} from '../../entities/wholeNumber';
@@ -6,18 +6,18 @@ import {createWholeNumberSchema} from '../../entities/wholeNumber';
 const MIN_BIRTH_YEAR = 1990;
 
 export function createChildSchema(currentYear: number) {
-    return z.object({
+    return v.object({
         name: createTextSchema(MAX_TEXT_LENGTHS.childName, 'Please enter a name'),
         birthYear: createWholeNumberSchema(
             MIN_BIRTH_YEAR,
             currentYear,
             `Please enter a year from ${MIN_BIRTH_YEAR} to ${currentYear}`,
         ),
-        currency: z.enum(['points', 'stars']),
-        avatarColor: z.string(),
-        excludedAllergens: z.array(z.enum(ALLERGENS)),
+        currency: v.picklist(['points', 'stars']),
+        avatarColor: v.string(),
+        excludedAllergens: v.array(v.picklist(ALLERGENS)),
     });
 }
 
-export type ChildFormInput = z.input<ReturnType<typeof createChildSchema>>;
-export type ChildFormValues = z.output<ReturnType<typeof createChildSchema>>;
+export type ChildFormInput = v.InferInput<ReturnType<typeof createChildSchema>>;
+export type ChildFormValues = v.InferOutput<ReturnType<typeof createChildSchema>>;

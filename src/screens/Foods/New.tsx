@@ -1,7 +1,6 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useController, useForm} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import {View} from 'react-native';
-import {z} from 'zod';
+import * as v from 'valibot';
 import {ActionFooter} from '../../components/ActionFooter';
 import {AllergenGrid} from '../../components/AllergenGrid';
 import {Chip} from '../../components/Chip';
@@ -18,34 +17,35 @@ import {createTextSchema, MAX_TEXT_LENGTHS} from '../../entities/text';
 import {useAction} from '../../hooks/useAction';
 import {useCatalog, useServices} from '../../hooks/useApp';
 import {useNavigation} from '../../hooks/useNavigation';
-import {useDiscardGuard} from '../../hooks/useScreen';
+import {useGuardedForm} from '../../hooks/useGuardedForm';
 import type {RouteProps} from '../../navigation/routeProps';
 import {layout} from '../../styles/layout';
 
 /** The ingredients that the diets exclude and that no allergen covers. */
 const DIET_INGREDIENT_IDS = ['chicken', 'turkey', 'beef', 'pork', 'lamb', 'honey'];
 
-const foodSchema = z.object({
+const foodSchema = v.object({
     name: createTextSchema(MAX_TEXT_LENGTHS.foodName, 'Please name the food'),
-    category: z.enum(FOOD_CATEGORIES, 'Please choose a category'),
-    allergens: z.array(z.enum(ALLERGENS)),
-    containsFoodIds: z.array(z.string()),
+    category: v.picklist(FOOD_CATEGORIES, 'Please choose a category'),
+    allergens: v.array(v.picklist(ALLERGENS)),
+    containsFoodIds: v.array(v.string()),
 });
 
 export function NewFood({initialName, onCreate}: RouteProps['Foods/New']) {
     const {badges} = useServices();
     const {closeModal} = useNavigation();
     const {foodsById} = useCatalog();
-    const {control, handleSubmit, formState} = useForm({
-        resolver: zodResolver(foodSchema),
-        defaultValues: {name: initialName, category: undefined, allergens: [], containsFoodIds: []},
+    const {control, handleSubmit, formState} = useGuardedForm(foodSchema, {
+        name: initialName,
+        category: undefined,
+        allergens: [],
+        containsFoodIds: [],
     });
     const category = useController({control, name: 'category'}).field;
     const allergens = useController({control, name: 'allergens'}).field;
     const ingredientIds = useController({control, name: 'containsFoodIds'}).field;
-    useDiscardGuard(formState.isDirty);
 
-    const save = useAction(async (values: z.output<typeof foodSchema>) => {
+    const save = useAction(async (values: v.InferOutput<typeof foodSchema>) => {
         onCreate((await badges.createFood(values)).id);
         await closeModal();
     });

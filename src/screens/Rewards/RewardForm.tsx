@@ -1,7 +1,6 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactNode} from 'react';
-import {useController, useForm} from 'react-hook-form';
-import {z} from 'zod';
+import {useController} from 'react-hook-form';
+import * as v from 'valibot';
 import {ActionFooter} from '../../components/ActionFooter';
 import {Chip} from '../../components/Chip';
 import {ChipScroller} from '../../components/ChipScroller';
@@ -22,20 +21,20 @@ import type {Child, Reward} from '../../entities/types';
 import {createWholeNumberSchema} from '../../entities/wholeNumber';
 import {useAction} from '../../hooks/useAction';
 import {useNavigation} from '../../hooks/useNavigation';
-import {useDiscardGuard} from '../../hooks/useScreen';
+import {useGuardedForm} from '../../hooks/useGuardedForm';
 import {useIsNarrowScreen} from '../../hooks/useScreenSize';
 
-const rewardSchema = z.object({
+const rewardSchema = v.object({
     title: createTextSchema(MAX_TEXT_LENGTHS.rewardTitle, 'Please name the reward'),
     cost: createWholeNumberSchema(
         1,
         MAX_REWARD_COST,
         `Please enter a whole number from 1 to ${formatNumber(MAX_REWARD_COST)}`,
     ),
-    imageName: z.enum(REWARD_IMAGE_NAMES),
+    imageName: v.picklist(REWARD_IMAGE_NAMES),
 });
 
-type RewardValues = z.output<typeof rewardSchema>;
+type RewardValues = v.InferOutput<typeof rewardSchema>;
 
 interface Props {
     child: Child;
@@ -48,17 +47,13 @@ interface Props {
 export function RewardForm({child, reward, onSubmit, children}: Props) {
     const {closeModal} = useNavigation();
     const columnCount = useIsNarrowScreen() ? 4 : 6;
-    const {control, handleSubmit, reset, formState} = useForm({
-        resolver: zodResolver(rewardSchema),
-        defaultValues: {
-            title: reward?.title ?? '',
-            cost: String(reward?.cost ?? ''),
-            imageName: reward?.imageName ?? 'reward-gift',
-        },
+    const {control, handleSubmit, reset} = useGuardedForm(rewardSchema, {
+        title: reward?.title ?? '',
+        cost: String(reward?.cost ?? ''),
+        imageName: reward?.imageName ?? 'reward-gift',
     });
     const imageField = useController({control, name: 'imageName'}).field;
     const save = useAction((values: RewardValues) => onSubmit(values).then(closeModal));
-    useDiscardGuard(formState.isDirty);
 
     function applySuggestion({title, imageName, costInPoints}: RewardSuggestion) {
         const cost = String(convertAmount(costInPoints, 'points', child.currency, 'up'));

@@ -1,6 +1,6 @@
-import {zodResolver} from '@hookform/resolvers/zod';
+import {valibotResolver} from '@hookform/resolvers/valibot';
 import {useForm} from 'react-hook-form';
-import {z} from 'zod';
+import * as v from 'valibot';
 import {ActionFooter} from '../../components/ActionFooter';
 import {FormField} from '../../components/FormField';
 import {Intro} from '../../components/Intro';
@@ -12,9 +12,12 @@ import {formatList} from '../../entities/wording';
 import {useAction} from '../../hooks/useAction';
 import {useAppState, useServices} from '../../hooks/useApp';
 
-const resolver = zodResolver(
-    z.object({
-        confirmation: z.string().refine(text => normalizeText(text) === 'delete', 'Please type the word DELETE'),
+const resolver = valibotResolver(
+    v.object({
+        confirmation: v.pipe(
+            v.string(),
+            v.check(text => normalizeText(text) === 'delete', 'Please type the word DELETE'),
+        ),
     }),
 );
 

@@ -1,6 +1,4 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm} from 'react-hook-form';
-import {z} from 'zod';
+import * as v from 'valibot';
 import {ActionFooter} from '../../components/ActionFooter';
 import {FormField} from '../../components/FormField';
 import {Intro} from '../../components/Intro';
@@ -9,16 +7,15 @@ import {createTextSchema, MAX_TEXT_LENGTHS} from '../../entities/text';
 import {useAction} from '../../hooks/useAction';
 import {useServices, useUser} from '../../hooks/useApp';
 import {useNavigation} from '../../hooks/useNavigation';
-import {useDiscardGuard} from '../../hooks/useScreen';
+import {useGuardedForm} from '../../hooks/useGuardedForm';
 
-const resolver = zodResolver(z.object({name: createTextSchema(MAX_TEXT_LENGTHS.displayName, 'Please enter a name')}));
+const nameSchema = v.object({name: createTextSchema(MAX_TEXT_LENGTHS.displayName, 'Please enter a name')});
 
 export function EditName() {
     const {account} = useServices();
     const {closeModal} = useNavigation();
-    const {control, handleSubmit, formState} = useForm({resolver, defaultValues: {name: useUser().displayName}});
+    const {control, handleSubmit} = useGuardedForm(nameSchema, {name: useUser().displayName});
     const save = useAction(({name}: {name: string}) => account.renameAccount(name).then(closeModal));
-    useDiscardGuard(formState.isDirty);
 
     return (
         <ScrollScreen footer={<ActionFooter label="Save" action={save} onPress={handleSubmit(save.runAction)} />}>

@@ -1,6 +1,5 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useController, useForm} from 'react-hook-form';
-import {z} from 'zod';
+import {useController} from 'react-hook-form';
+import * as v from 'valibot';
 import {ActionFooter} from '../../components/ActionFooter';
 import {ChildAvatar} from '../../components/ChildAvatar';
 import {EMAIL_FIELD_PROPS} from '../../components/emailFieldProps';
@@ -14,24 +13,20 @@ import {emailSchema} from '../../entities/email';
 import type {Child, Invitation} from '../../entities/types';
 import {useAction} from '../../hooks/useAction';
 import {useServices} from '../../hooks/useApp';
-import {useDiscardGuard} from '../../hooks/useScreen';
+import {useGuardedForm} from '../../hooks/useGuardedForm';
 import {ROLE_DETAILS} from './roles';
 
 const ROLES = ['carer', 'owner'] as const;
 const ROLE_OPTIONS = ROLES.map(value => ({value, ...ROLE_DETAILS[value]}));
 
-const invitationSchema = z.object({email: emailSchema, role: z.enum(ROLES)});
+const invitationSchema = v.object({email: emailSchema, role: v.picklist(ROLES)});
 
 export function InvitationForm({child, onInvite}: {child: Child; onInvite: (invitation: Invitation) => void}) {
     const {memberships} = useServices();
-    const {control, handleSubmit, formState} = useForm({
-        resolver: zodResolver(invitationSchema),
-        defaultValues: {email: '', role: 'carer' as const},
-    });
+    const {control, handleSubmit} = useGuardedForm(invitationSchema, {email: '', role: 'carer'});
     const role = useController({control, name: 'role'}).field;
-    useDiscardGuard(formState.isDirty);
 
-    const invite = useAction(async (values: z.output<typeof invitationSchema>) => {
+    const invite = useAction(async (values: v.InferOutput<typeof invitationSchema>) => {
         onInvite(await memberships.inviteMember({childId: child.id, ...values}));
     });
 

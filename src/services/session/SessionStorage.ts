@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as v from 'valibot';
 
 import {NO_LOCKOUT} from '../../entities/pinLockout';
 import type {Schemas} from '../../entities/types';
@@ -8,26 +8,26 @@ import {Mutex} from '../Mutex';
 import {parseJson} from '../parseJson';
 import {SESSION_KEY} from '../storage/storageKeys';
 
-const sessionRecordSchema = z.object({
-    sessionToken: z.string(),
+const sessionRecordSchema = v.object({
+    sessionToken: v.string(),
     /** The user at sign-in, shown until the cache or a pull has a newer one. */
-    user: z.object({
-        id: z.string(),
-        email: z.string().nullable(),
-        displayName: z.string(),
-        provider: z.enum(['apple', 'google', 'facebook', 'email']),
-        familyId: z.string(),
-        hasPin: z.boolean(),
-        createdAt: z.string(),
+    user: v.object({
+        id: v.string(),
+        email: v.nullable(v.string()),
+        displayName: v.string(),
+        provider: v.picklist(['apple', 'google', 'facebook', 'email']),
+        familyId: v.string(),
+        hasPin: v.boolean(),
+        createdAt: v.string(),
     }),
-    childModeChildId: z.string().nullable(),
-    pinHash: z.object({salt: z.string(), digest: z.string()}).nullable(),
-    pinLockout: z.object({failureCount: z.number(), lockedUntil: z.number().nullable()}),
+    childModeChildId: v.nullable(v.string()),
+    pinHash: v.nullable(v.object({salt: v.string(), digest: v.string()})),
+    pinLockout: v.object({failureCount: v.number(), lockedUntil: v.nullable(v.number())}),
     /** By reward id: the latest redemption request that is not known to have succeeded. */
-    redemptionAttempts: z.record(z.string(), z.object({id: z.string(), attemptedAt: z.number()})),
+    redemptionAttempts: v.record(v.string(), v.object({id: v.string(), attemptedAt: v.number()})),
 });
 
-export type SessionRecord = z.infer<typeof sessionRecordSchema>;
+export type SessionRecord = v.InferOutput<typeof sessionRecordSchema>;
 
 export function createSessionRecord({sessionToken, user}: Schemas['SessionRead']): SessionRecord {
     return {sessionToken, user, childModeChildId: null, pinHash: null, pinLockout: NO_LOCKOUT, redemptionAttempts: {}};

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as v from 'valibot';
 
 import {areItemsIdentical} from '../areItemsIdentical';
 import type {StorageNamespace} from './StorageNamespace';
@@ -7,7 +7,7 @@ const MANIFEST_KEY = 'manifest';
 const ROWS_PER_CHUNK = 50;
 
 /** Maps a table name to the id and text length of each of its chunks. */
-const manifestSchema = z.record(z.string(), z.array(z.tuple([z.number(), z.number()])));
+const manifestSchema = v.record(v.string(), v.array(v.tuple([v.number(), v.number()])));
 
 export type Tables = Map<string, unknown[]>;
 
@@ -32,7 +32,7 @@ function parseChunk(id: number, textLength: number, text: string | null | undefi
 }
 
 function serializeManifest(tables: Map<string, StoredTable>): string {
-    const manifest: z.infer<typeof manifestSchema> = {};
+    const manifest: v.InferOutput<typeof manifestSchema> = {};
     tables.forEach(({chunks}, name) => {
         manifest[name] = chunks.map(chunk => [chunk.id, chunk.textLength]);
     });
@@ -54,7 +54,7 @@ export class TableStorage {
     /** Rejects when the manifest or a chunk is damaged. */
     async readTables(): Promise<Tables> {
         const entries = await this.namespace.readEntries();
-        const manifest = manifestSchema.parse(JSON.parse(entries.get(MANIFEST_KEY) ?? '{}'));
+        const manifest = v.parse(manifestSchema, JSON.parse(entries.get(MANIFEST_KEY) ?? '{}'));
         entries.delete(MANIFEST_KEY);
         this.nextChunkId = [...entries.keys()].reduce((maxId, key) => Math.max(maxId, Number(key)), 0) + 1;
         const storedTables = new Map<string, StoredTable>();

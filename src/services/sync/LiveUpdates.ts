@@ -1,11 +1,11 @@
-import {z} from 'zod';
+import * as v from 'valibot';
 
 import {parseJson} from '../parseJson';
 import {RetryTimer} from './RetryTimer';
 
 const SESSION_ENDED_CLOSE_CODE = 4401;
 
-const messageSchema = z.object({type: z.enum(['ready', 'changed', 'notification'])});
+const messageSchema = v.object({type: v.picklist(['ready', 'changed', 'notification'])});
 
 /** The part of the standard WebSocket that the app uses. */
 export interface LiveSocket {

@@ -1,5 +1,6 @@
-import {z} from 'zod';
+import * as v from 'valibot';
 
+import {EXPOSURE_LEVELS, RATINGS} from '../../entities/diary/labels';
 import type {Operation} from '../../entities/operations';
 import type {ErrorCode, ErrorDetails} from '../../entities/types';
 import {findRecord, getCachedRevision, type ServerState} from './serverState';
@@ -17,44 +18,47 @@ export interface QueueEntry {
     delivery: Delivery;
 }
 
-const targetSchema = z.object({childId: z.string(), awardId: z.string()});
+const targetSchema = v.object({childId: v.string(), awardId: v.string()});
 
-const detailsSchema = z.object({
-    note: z.string().nullable(),
-    exposureLevel: z.enum(['looked', 'smelled', 'touched', 'tasted', 'ate']).nullable(),
-    rating: z.enum(['liked', 'neutral', 'disliked']).nullable(),
-    tastingDate: z.string(),
+const detailsSchema = v.object({
+    note: v.nullable(v.string()),
+    exposureLevel: v.nullable(v.picklist(EXPOSURE_LEVELS)),
+    rating: v.nullable(v.picklist(RATINGS)),
+    tastingDate: v.string(),
 });
 
-export const queueEntrySchema: z.ZodType<QueueEntry> = z.object({
-    id: z.number(),
-    operation: z.discriminatedUnion('type', [
-        targetSchema.extend({
-            type: z.literal('create'),
-            fields: detailsSchema.extend({
-                badgeId: z.string(),
-                baseAmount: z.number(),
-                currency: z.enum(['points', 'stars']),
-                triviaShown: z.string(),
-                createdAt: z.string(),
+export const queueEntrySchema: v.GenericSchema<QueueEntry> = v.object({
+    id: v.number(),
+    operation: v.variant('type', [
+        v.object({
+            ...targetSchema.entries,
+            type: v.literal('create'),
+            fields: v.object({
+                ...detailsSchema.entries,
+                badgeId: v.string(),
+                baseAmount: v.number(),
+                currency: v.picklist(['points', 'stars']),
+                triviaShown: v.string(),
+                createdAt: v.string(),
             }),
         }),
-        targetSchema.extend({
-            type: z.literal('edit'),
-            fields: detailsSchema.extend({expectedNote: z.string().nullable()}).partial(),
+        v.object({
+            ...targetSchema.entries,
+            type: v.literal('edit'),
+            fields: v.partial(v.object({...detailsSchema.entries, expectedNote: v.nullable(v.string())})),
         }),
-        targetSchema.extend({type: z.enum(['open', 'void'])}),
+        v.object({...targetSchema.entries, type: v.picklist(['open', 'void'])}),
     ]),
-    delivery: z.discriminatedUnion('state', [
-        z.object({state: z.literal('pending')}),
-        z.object({state: z.literal('confirmed'), revision: z.number()}),
-        z.object({
-            state: z.literal('failed'),
-            causeId: z.number(),
-            status: z.number(),
+    delivery: v.variant('state', [
+        v.object({state: v.literal('pending')}),
+        v.object({state: v.literal('confirmed'), revision: v.number()}),
+        v.object({
+            state: v.literal('failed'),
+            causeId: v.number(),
+            status: v.number(),
             // A newer server may send codes and details that this build does not know.
-            errorCode: z.custom<ErrorCode>(value => typeof value === 'string').nullable(),
-            details: z.looseObject({}),
+            errorCode: v.nullable(v.custom<ErrorCode>(value => typeof value === 'string')),
+            details: v.looseObject({}),
         }),
     ]),
 });
