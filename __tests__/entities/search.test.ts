@@ -59,3 +59,7 @@ test('ranks a name ahead of an alias', () => {
 test('of two equally close names, ranks the one with the same first letter ahead', () => {
     expect(searchNames(['Kale', 'Apple'], 'aple')).toEqual(['Apple', 'Kale']);
 });
+
+test('a phrase finds the names that it holds, the most specific first', () => {
+    expect(searchNames(['Potato', 'Pea', 'Sweet potato'], 'Mashed sweet potatoes')).toEqual(['Sweet potato', 'Potato']);
+});

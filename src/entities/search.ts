@@ -47,6 +47,13 @@ function findFuzzyMatches<Entry extends {term: string}>(entries: Entry[], patter
     return fuse.search(pattern).map(result => result.item);
 }
 
+/** The terms that `pattern` holds as whole words, longest first, such as "carrot" in "roasted carrot". */
+function findPhraseMatches<Entry extends {term: string}>(entries: Entry[], pattern: string): Entry[] {
+    return entries
+        .filter(({term}) => ` ${pattern} `.includes(` ${term} `))
+        .sort((first, second) => second.term.length - first.term.length);
+}
+
 /** Indexes `items` by their terms, of which the first is the name. Build it once for a list, not on each keystroke. */
 export function createSearch<T>(items: T[], getTerms: (item: T) => string[]): Search<T> {
     const entries = moveToFront(
@@ -65,7 +72,7 @@ export function createSearch<T>(items: T[], getTerms: (item: T) => string[]): Se
         const literalMatches = entries.filter(({term}) => term.includes(pattern));
         const matches =
             literalMatches.length === 0
-                ? findFuzzyMatches(entries, pattern)
+                ? [...findFuzzyMatches(entries, pattern), ...findPhraseMatches(entries, pattern)]
                 : [
                       ...literalMatches.filter(({term}) => term === pattern),
                       ...literalMatches.filter(({term}) => term.startsWith(pattern)),
