@@ -1,4 +1,4 @@
-import {ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {layout} from '../styles/layout';
 import {radius, sizes, spacing} from '../styles/tokens';
 import type {IconComponent} from './IconComponent';
@@ -34,7 +34,11 @@ export function Button(props: Props) {
             {color => (
                 <>
                     {isLoading && <ActivityIndicator color={color} />}
-                    {!isLoading && Icon && <Icon size={isCompact ? 18 : sizes.icon} color={color} strokeWidth={2.5} />}
+                    {!isLoading && Icon && (
+                        <View>
+                            <Icon size={isCompact ? 18 : sizes.icon} color={color} strokeWidth={2.5} />
+                        </View>
+                    )}
                     <Text variant={isCompact ? 'subheading' : 'heading'} isCentered style={[layout.shrink, {color}]}>
                         {label}
                     </Text>

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {codeFont} from '../styles/tokens';
 import {Text} from './Text';
 
 /** A code in groups of four, which a screen reader spells out. */
@@ -10,10 +10,8 @@ export function CodeText({code}: {code: string}) {
             aria-label={`Code: ${Array.from(code).join(' ')}`}
             isCentered
             selectable
-            style={styles.code}>
+            style={codeFont}>
             {code.replace(/(.{4})(?=.)/g, '$1 ')}
         </Text>
     );
 }
-
-const styles = StyleSheet.create({code: {letterSpacing: 3}});

@@ -3,6 +3,7 @@ import type {Child} from '../entities/types';
 import {formatCount} from '../entities/wording';
 import {useLedgerSummary} from '../hooks/useChild';
 import {useHandOver} from '../hooks/useHandOver';
+import {useIsNarrowScreen} from '../hooks/useScreenSize';
 import {layout} from '../styles/layout';
 import {brandColors, radius, spacing} from '../styles/tokens';
 import {Button} from './Button';
@@ -13,6 +14,7 @@ import {Text} from './Text';
 export function CrateBanner({child}: {child: Child}) {
     const crateCount = useLedgerSummary(child.id).sealedAwards.length;
     const {showCrate} = useHandOver(child.id);
+    const isNarrowScreen = useIsNarrowScreen();
     if (crateCount === 0) {
         return null;
     }
@@ -21,7 +23,8 @@ export function CrateBanner({child}: {child: Child}) {
         <View style={[layout.row, styles.banner]}>
             <Crate width={42} />
             <Text variant="heading" tone="white" style={layout.fill}>
-                {formatCount(crateCount, 'crate')} to open!
+                {formatCount(crateCount, 'crate')}
+                {!isNarrowScreen && ' to open!'}
             </Text>
             <Button
                 label="Open"

@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useIsShortScreen} from '../hooks/useScreenSize';
 import {layout} from '../styles/layout';
+import {spacing} from '../styles/tokens';
 import {PictureCircle} from './PictureCircle';
 import {Text} from './Text';
 
@@ -18,7 +19,7 @@ export function Intro({picture, title, message}: IntroProps) {
 
     return (
         <View style={layout.tightStack}>
-            <View style={layout.centered}>
+            <View style={[layout.centered, styles.picture]}>
                 {typeof picture === 'string' ? <PictureCircle imageName={picture} size={pictureSize} /> : picture}
             </View>
             <Text variant="title" role="heading" isCentered>
@@ -30,3 +31,5 @@ export function Intro({picture, title, message}: IntroProps) {
         </View>
     );
 }
+
+const styles = StyleSheet.create({picture: {marginBottom: spacing.md}});

@@ -2,6 +2,7 @@ import {useTheme} from '@rneui/themed';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../hooks/useScreenSize';
 import {layout} from '../styles/layout';
 import {RowContent, type RowContentProps} from './RowContent';
 import {Text} from './Text';
@@ -17,13 +18,14 @@ interface Props extends Omit<RowContentProps, 'children'> {
 /** A row that leads to another screen or starts an action. */
 export function ListRow({value, isExpanded, onPress, ...contentProps}: Props) {
     const {colors} = useTheme().theme;
+    const isNarrowScreen = useIsNarrowScreen();
     const Chevron = isExpanded ? ChevronDown : ChevronRight;
 
     return (
         <Touchable aria-expanded={isExpanded} onPress={onPress}>
-            <RowContent {...contentProps}>
+            <RowContent subtitle={isNarrowScreen ? value : undefined} {...contentProps}>
                 <View style={[layout.tightRow, styles.trailing]}>
-                    {value !== undefined && (
+                    {!isNarrowScreen && value !== undefined && (
                         <Text variant="caption" tone="secondary" numberOfLines={2} style={styles.value}>
                             {value}
                         </Text>

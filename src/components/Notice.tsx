@@ -42,6 +42,12 @@ export function Notice({message, tone = 'info', action}: Props) {
 }
 
 const styles = StyleSheet.create({
-    notice: {paddingHorizontal: spacing.md, borderRadius: radius.compactControl},
-    message: {flex: 1, paddingVertical: spacing.sm},
+    notice: {
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        rowGap: 0,
+        paddingHorizontal: spacing.md,
+        borderRadius: radius.compactControl,
+    },
+    message: {flexGrow: 1, flexBasis: '60%', paddingVertical: spacing.sm},
 });

@@ -33,12 +33,12 @@ export function OptionTile({label, imageName, onPress, role, isSelected, isExclu
             <Text variant="smallLabel" isCentered numberOfLines={1} adjustsFontSizeToFit>
                 {label}
             </Text>
-            {isExclusion && isSelected && <Tag label="No" color="alert" style={styles.tag} />}
+            {isExclusion && isSelected && <Tag label="Avoid" color="alert" style={styles.tag} />}
         </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
     tile: {flex: 1, gap: 2, paddingVertical: spacing.sm, borderRadius: radius.control},
-    tag: {position: 'absolute', top: -spacing.xs, right: -spacing.xs},
+    tag: {position: 'absolute', top: -spacing.sm, right: -spacing.xs},
 });

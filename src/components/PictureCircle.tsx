@@ -4,7 +4,7 @@ import {layout} from '../styles/layout';
 import {Artwork} from './Artwork';
 
 export function PictureCircle({imageName, size}: {imageName: string; size: number}) {
-    const backgroundColor = useTheme().theme.colors.warningSurface;
+    const backgroundColor = useTheme().theme.colors.halo;
 
     return (
         <View style={[layout.centered, {width: size, height: size, borderRadius: size / 2, backgroundColor}]}>

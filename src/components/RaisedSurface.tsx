@@ -1,19 +1,23 @@
-import {type Colors, useTheme} from '@rneui/themed';
+import {type Colors, type Theme, useTheme} from '@rneui/themed';
 import type {ReactNode} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {brandColors, radius, sizes} from '../styles/tokens';
 import {type PressHandler, Touchable} from './Touchable';
 
-function getVariantColors(colors: Colors) {
+function getVariantColors({colors, mode}: Theme & {colors: Colors}) {
     return {
         primary: {face: brandColors.primary, edge: brandColors.primaryShadow, content: brandColors.white},
         secondary: {face: colors.surface, edge: colors.border, content: colors.text},
+        selected: {face: colors.primarySurface, edge: colors.primaryText, content: colors.primaryText},
         accent: {face: brandColors.accent, edge: brandColors.accentShadow, content: brandColors.ink},
         crate: {face: brandColors.crate, edge: brandColors.crateShadow, content: brandColors.white},
         danger: {face: brandColors.alert, edge: brandColors.alertShadow, content: brandColors.white},
-        apple: {face: brandColors.apple, edge: brandColors.appleShadow, content: brandColors.white},
+        apple:
+            mode === 'dark'
+                ? {face: brandColors.white, edge: colors.textSecondary, content: brandColors.apple}
+                : {face: brandColors.apple, edge: brandColors.appleShadow, content: brandColors.white},
         facebook: {face: brandColors.facebook, edge: brandColors.facebookShadow, content: brandColors.white},
-        disabled: {face: colors.track, edge: colors.track, content: colors.textSecondary},
+        disabled: {face: colors.disabledSurface, edge: colors.disabledSurface, content: colors.textSecondary},
     };
 }
 
@@ -33,8 +37,8 @@ interface Props {
 /** A pressable face on a lower edge that collapses while pressed. */
 export function RaisedSurface(props: Props) {
     const {label, variant, onPress, isDisabled = false, cornerRadius = radius.control, style, faceStyle} = props;
-    const {face, edge, content} = getVariantColors(useTheme().theme.colors)[isDisabled ? 'disabled' : variant];
-    const borderColor = variant === 'secondary' ? edge : face;
+    const {face, edge, content} = getVariantColors(useTheme().theme)[isDisabled ? 'disabled' : variant];
+    const borderColor = variant === 'secondary' || variant === 'selected' ? edge : face;
 
     return (
         <Touchable

@@ -18,7 +18,7 @@ export interface RowContentProps {
 /** The layout of a list row: picture, title and subtitle, then `children`. */
 export function RowContent({title, subtitle, imageName, leading, isDestructive = false, children}: RowContentProps) {
     return (
-        <ListItem pad={0} containerStyle={styles.row}>
+        <ListItem pad={spacing.md} containerStyle={styles.row}>
             {imageName === undefined ? leading : <Artwork name={imageName} size={30} />}
             <ListItem.Content style={styles.texts}>
                 <Text variant="strong" tone={isDestructive ? 'danger' : 'default'}>
@@ -36,6 +36,11 @@ export function RowContent({title, subtitle, imageName, leading, isDestructive =
 }
 
 const styles = StyleSheet.create({
-    row: {minHeight: sizes.button, paddingHorizontal: 0, paddingVertical: spacing.sm, backgroundColor: 'transparent'},
-    texts: {alignItems: 'stretch', paddingHorizontal: spacing.md},
+    row: {
+        minHeight: sizes.button,
+        paddingHorizontal: 0,
+        paddingVertical: spacing.sm,
+        backgroundColor: 'transparent',
+    },
+    texts: {alignItems: 'stretch'},
 });

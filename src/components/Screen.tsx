@@ -39,7 +39,7 @@ export function Screen({children, footer, backgroundColor, onStickyFooterLayout}
                 onLayout={event => onStickyFooterLayout?.(event.nativeEvent.layout.height)}
                 style={background}>
                 <ToastView />
-                {footer ? <View style={styles.footer}>{footer}</View> : null}
+                {footer ? <View style={[styles.footer, {borderTopColor: colors.border}]}>{footer}</View> : null}
             </KeyboardStickyView>
         </SafeAreaView>
     );
@@ -65,5 +65,5 @@ export function ScrollScreen({children, ...frameProps}: Props) {
 
 const styles = StyleSheet.create({
     content: {flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs},
-    footer: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md},
+    footer: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderTopWidth: 1},
 });

@@ -37,9 +37,9 @@ export function SegmentedControl<Value extends string>({options, value, onChange
     );
 }
 
-const useStyles = makeStyles(({colors, mode}) => ({
+const useStyles = makeStyles(({colors}) => ({
     track: {flexDirection: 'row', borderRadius: radius.small + spacing.xs, backgroundColor: colors.track},
     segment: {flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs},
     thumb: {flexGrow: 1, borderRadius: radius.small},
-    selectedThumb: {backgroundColor: mode === 'dark' ? colors.background : colors.surface},
+    selectedThumb: {backgroundColor: colors.raised},
 }));

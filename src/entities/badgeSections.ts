@@ -20,6 +20,8 @@ export interface BadgeSection {
     key: SectionKey;
     title: string;
     badges: Badge[];
+    /** How many badges show, rounded up to whole rows, until the user asks for all. Defaults to all. */
+    previewCount?: number;
 }
 
 export const SOMETHING_NEW_BADGE_ID = 'something-new';

@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 import {describeError} from '../services/describeError';
-import {ServiceError} from '../services/errors';
+import {isRefusal, ServiceError} from '../services/errors';
 import {useRouter, useServices} from './useApp';
 
 export interface Action<Args extends unknown[]> {
@@ -8,6 +8,8 @@ export interface Action<Args extends unknown[]> {
     runAction(...args: Args): Promise<void>;
     isPending: boolean;
     errorMessage: string | undefined;
+    /** True when the server refused the input, rather than being out of reach. */
+    isRefused: boolean;
     clearError(): void;
 }
 
@@ -28,7 +30,7 @@ export function useAction<Args extends unknown[]>(action: (...args: Args) => Pro
     const handleError = useErrorHandler();
     const isRunning = useRef(false);
     const [isPending, setIsPending] = useState(false);
-    const [errorMessage, setErrorMessage] = useState<string>();
+    const [failure, setFailure] = useState<{message: string; isRefused: boolean}>();
 
     async function runAction(...args: Args) {
         if (isRunning.current) {
@@ -36,18 +38,24 @@ export function useAction<Args extends unknown[]>(action: (...args: Args) => Pro
         }
         isRunning.current = true;
         setIsPending(true);
-        setErrorMessage(undefined);
+        setFailure(undefined);
         try {
             await action(...args);
         } catch (error) {
-            setErrorMessage(handleError(error));
+            setFailure({message: handleError(error), isRefused: isRefusal(error)});
         } finally {
             isRunning.current = false;
             setIsPending(false);
         }
     }
 
-    return {runAction, isPending, errorMessage, clearError: () => setErrorMessage(undefined)};
+    return {
+        runAction,
+        isPending,
+        errorMessage: failure?.message,
+        isRefused: failure?.isRefused ?? false,
+        clearError: () => setFailure(undefined),
+    };
 }
 
 /** Returns a function that runs a one-tap action and shows its failure as a toast. */

@@ -1,6 +1,7 @@
 import type {History} from '../entities/history';
 import type {LedgerSummary} from '../entities/ledgerSummary';
 import type {Child} from '../entities/types';
+import {describeFoodsTried} from '../entities/wording';
 import {selectChild, selectHistory, selectLedgerSummary} from '../services/store/selectors';
 import {useAppState, useRequiredState} from './useApp';
 
@@ -14,4 +15,10 @@ export function useHistory(childId: string): History {
 
 export function useLedgerSummary(childId: string): LedgerSummary {
     return useAppState(state => selectLedgerSummary(state, childId));
+}
+
+/** Returns, for example, "18 foods tried", and an empty string until the history is known. */
+export function useFoodsTriedCaption(childId: string): string {
+    const {tryCounts} = useLedgerSummary(childId);
+    return useHistory(childId).isLoaded ? describeFoodsTried(tryCounts.size) : '';
 }

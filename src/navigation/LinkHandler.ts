@@ -65,7 +65,9 @@ export class LinkHandler {
             case 'badge':
                 return this.router.showModal('Badges/Redeem', {shareCode: target.code});
             case 'notification':
-                return showCrate({services: this.services, router: this.router}, target.childId);
+                return showCrate({services: this.services, router: this.router}, target.childId).catch(error =>
+                    this.router.setToast({message: describeError(error)}),
+                );
         }
     }
 

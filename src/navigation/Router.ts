@@ -68,6 +68,7 @@ export class Router {
         await this.rootTransition;
         const destination = this.buildDestination(name, props);
         if (canShowDestination(this.store.getState(), destination)) {
+            this.setToast(null);
             await this.navigator.showModal(destination);
         }
     }

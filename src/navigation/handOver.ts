@@ -1,3 +1,4 @@
+import {selectChild} from '../services/store/selectors';
 import {selectAudience} from './access';
 import type {App} from './contexts';
 
@@ -15,7 +16,9 @@ export async function handToChild({services, router}: App, childId: string, open
 /** Shows the next crate, in child mode when the setting asks for that. */
 export function showCrate(app: App, childId: string): Promise<void> {
     const state = app.services.store.getState();
-    return state.preferences.startsChildModeWithCrate && selectAudience(state) === 'adult'
+    return state.preferences.startsChildModeWithCrate &&
+        selectAudience(state) === 'adult' &&
+        selectChild(state, childId)
         ? handToChild(app, childId, true)
         : app.router.showModal('Crates/Open', {childId});
 }

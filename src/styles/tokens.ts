@@ -13,11 +13,11 @@ export const fonts = {
     extraBold: 'Nunito-ExtraBold',
 } as const;
 
-/** Running text follows the system text size up to 200%. Titles start large and labels sit in grids, so they grow less. */
+/** Body text follows the system text size up to 200%. Titles start large and labels sit in grids, so they grow less. */
 export const maxFontScales = {
-    [fonts.display]: 1.4,
+    [fonts.display]: 1.5,
     [fonts.regular]: 2,
-    [fonts.bold]: 2,
+    [fonts.bold]: 1.6,
     [fonts.extraBold]: 1.3,
 } as const;
 
@@ -33,6 +33,9 @@ export const typography = {
     label: {fontFamily: fonts.extraBold, fontSize: 14, lineHeight: 19},
     smallLabel: {fontFamily: fonts.extraBold, fontSize: 12, lineHeight: 15},
 } as const;
+
+/** The display font's Q is easily misread, which a code cannot afford. */
+export const codeFont = {fontFamily: fonts.extraBold, fontSize: 22, letterSpacing: 2} as const;
 
 export const brandColors = {
     ink: '#2B2140',
@@ -74,4 +77,4 @@ export const frameGradients = {
     quest: ['#FFE38A', '#E8A200'],
 } as const;
 
-export const confettiColors = ['#FF7EB0', '#FFC53D', '#7BDC6B', '#5CD3FF', '#FFFFFF'] as const;
+export const confettiColors = ['#FF7EB0', '#FFC53D', '#7BDC6B', '#5CD3FF'] as const;

@@ -13,22 +13,26 @@ import {SearchField} from '../SearchField';
 import type {TagContent} from '../Tag';
 import {BadgeGrid} from './BadgeGrid';
 import {BadgeTile} from './BadgeTile';
-import {LimitedBanner} from './LimitedBanner';
+import {LimitedBanners} from './LimitedBanners';
 
 interface Props {
     badges: Badge[];
     /** Shown first while nothing is searched or filtered. */
     shortcutBadges?: Badge[];
+    query: string;
+    onQueryChange: (query: string) => void;
     onPick: (badge: Badge) => Promise<void>;
     getTag?: (badge: Badge) => TagContent | undefined;
     header: ReactNode;
+    /** Shown above the results of a search. */
+    searchNotice?: ReactNode;
     emptyState: ReactElement;
 }
 
 /** A grid of badges with search and category filters. */
-export function BadgeBrowser({badges, shortcutBadges, onPick, getTag, header, emptyState}: Props) {
+export function BadgeBrowser(props: Props) {
+    const {badges, shortcutBadges, query, onQueryChange, onPick, getTag, header, searchNotice, emptyState} = props;
     const catalog = useCatalog();
-    const [query, setQuery] = useState('');
     const [category, setCategory] = useState<FoodCategory | null>(null);
     const searchBadges = useMemo(() => createBadgeSearch(badges, catalog), [badges, catalog]);
     const isSearching = query.trim() !== '';
@@ -53,13 +57,15 @@ export function BadgeBrowser({badges, shortcutBadges, onPick, getTag, header, em
         <BadgeGrid
             sections={sections}
             renderTile={badge => <BadgeTile badge={badge} tag={getTag?.(badge)} onPress={() => onPick(badge)} />}
-            renderLimitedBanner={badge => <LimitedBanner badge={badge} onPress={() => onPick(badge)} />}
+            renderLimitedBadges={limitedBadges => <LimitedBanners badges={limitedBadges} onPick={onPick} />}
             emptyState={emptyState}
             header={
                 <View style={layout.listHeader}>
                     {header}
-                    <SearchField label="Search foods and badges" query={query} onChange={setQuery} />
-                    {!isSearching && (
+                    <SearchField label="Search foods and badges" query={query} onChange={onQueryChange} />
+                    {isSearching ? (
+                        searchNotice
+                    ) : (
                         <ChipScroller>
                             {[null, ...FOOD_CATEGORIES].map(option => (
                                 <Chip

@@ -1,4 +1,4 @@
-import {Fragment, type ReactElement, type ReactNode, useMemo} from 'react';
+import {Fragment, type ReactElement, type ReactNode, useState} from 'react';
 import {View} from 'react-native';
 import type {BadgeSection} from '../../entities/badgeSections';
 import {chunkItems} from '../../entities/lists';
@@ -8,53 +8,59 @@ import {layout} from '../../styles/layout';
 import {Grid} from '../Grid';
 import {ScreenList} from '../ScreenList';
 import {Text} from '../Text';
+import {TextButton} from '../TextButton';
 
-type Row =
-    | {type: 'title'; key: string; section: BadgeSection}
-    | {type: 'tiles'; key: string; badges: Badge[]}
-    | {type: 'banner'; key: string; badge: Badge};
+type Row = {key: string; section: BadgeSection} & (
+    {type: 'title' | 'limited' | 'expander'} | {type: 'tiles'; badges: Badge[]}
+);
 
 interface Props {
     sections: BadgeSection[];
     renderTile: (badge: Badge) => ReactNode;
-    /** Draws limited editions at full width, in place of tiles. */
-    renderLimitedBanner?: (badge: Badge) => ReactNode;
+    /** Draws the limited editions, in place of their tiles. */
+    renderLimitedBadges?: (badges: Badge[]) => ReactNode;
     renderTitleAccessory?: (section: BadgeSection) => ReactNode;
     header?: ReactElement;
     emptyState?: ReactElement;
 }
 
-function buildRows(section: BadgeSection, columnCount: number, hasBanners: boolean): Row[] {
-    if (section.key === 'limited' && hasBanners) {
-        return section.badges.map(badge => ({type: 'banner', key: badge.id, badge}));
-    }
-    const tileRows = chunkItems(section.badges, columnCount).map((badges, index): Row => ({
+function buildRows(section: BadgeSection, columnCount: number, isExpanded: boolean): Row[] {
+    const {key, badges, previewCount = badges.length} = section;
+    const tileRows = chunkItems(badges, columnCount).map((rowBadges, index): Row => ({
         type: 'tiles',
-        key: `${section.key} ${index}`,
-        badges,
+        key: `${key} ${index}`,
+        section,
+        badges: rowBadges,
     }));
-    return [{type: 'title', key: section.key, section}, ...tileRows];
+    const shownRows = isExpanded ? tileRows : tileRows.slice(0, Math.ceil(previewCount / columnCount));
+    const expanderRows: Row[] =
+        shownRows.length < tileRows.length ? [{type: 'expander', key: `${key} more`, section}] : [];
+    return [{type: 'title', key, section}, ...shownRows, ...expanderRows];
 }
 
-export function BadgeGrid({
-    sections,
-    renderTile,
-    renderLimitedBanner,
-    renderTitleAccessory,
-    header,
-    emptyState,
-}: Props) {
+export function BadgeGrid(props: Props) {
+    const {sections, renderTile, renderLimitedBadges, renderTitleAccessory, header, emptyState} = props;
     const columnCount = useIsNarrowScreen() ? 3 : 4;
-    const hasBanners = renderLimitedBanner !== undefined;
-    const rows = useMemo(
-        () => sections.flatMap(section => buildRows(section, columnCount, hasBanners)),
-        [sections, columnCount, hasBanners],
+    const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
+    const rows = sections.flatMap((section): Row[] =>
+        section.key === 'limited' && renderLimitedBadges
+            ? [{type: 'limited', key: section.key, section}]
+            : buildRows(section, columnCount, expandedKeys.includes(section.key)),
     );
 
     function renderRow(row: Row): ReactNode {
+        const {key, title, badges} = row.section;
         switch (row.type) {
-            case 'banner':
-                return renderLimitedBanner?.(row.badge);
+            case 'limited':
+                return renderLimitedBadges?.(badges);
+            case 'expander':
+                return (
+                    <TextButton
+                        label={`Show all ${badges.length}`}
+                        accessibilityLabel={`Show all ${badges.length}: ${title}`}
+                        onPress={() => setExpandedKeys([...expandedKeys, key])}
+                    />
+                );
             case 'tiles':
                 return (
                     <Grid columnCount={columnCount}>
@@ -68,7 +74,7 @@ export function BadgeGrid({
                 return (
                     <View style={layout.row}>
                         <Text variant="heading" role="heading" style={layout.shrink}>
-                            {row.section.title}
+                            {title}
                         </Text>
                         {renderTitleAccessory?.(row.section)}
                     </View>

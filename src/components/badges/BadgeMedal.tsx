@@ -1,4 +1,3 @@
-import {useTheme} from '@rneui/themed';
 import {useState} from 'react';
 import {Image, StyleSheet} from 'react-native';
 import {getBadgeFood} from '../../entities/catalog';
@@ -16,7 +15,6 @@ interface Props {
 }
 
 export function BadgeMedal({badge, size, rarity = 'common', isEarned = true}: Props) {
-    const isDarkMode = useTheme().theme.mode === 'dark';
     const category = getBadgeFood(badge, useCatalog())?.category ?? 'habits';
     const imageUrl = useServices().badges.getImageUrl(badge);
     // An upload that failed to load falls back to the food's artwork, and is tried again when the connection changes.
@@ -34,15 +32,10 @@ export function BadgeMedal({badge, size, rarity = 'common', isEarned = true}: Pr
                     style={[StyleSheet.absoluteFill, !isEarned && styles.fadedUpload]}
                 />
             ) : (
-                <Artwork
-                    name={badge.imageName}
-                    size={size * 0.6}
-                    isGray={!isEarned}
-                    style={!isEarned && isDarkMode && styles.fadedArtwork}
-                />
+                <Artwork name={badge.imageName} size={size * 0.6} isGray={!isEarned} />
             )}
         </MedalFrame>
     );
 }
 
-const styles = StyleSheet.create({fadedUpload: {opacity: 0.25}, fadedArtwork: {opacity: 0.45}});
+const styles = StyleSheet.create({fadedUpload: {opacity: 0.25}});

@@ -29,7 +29,12 @@ export function BadgeTile({badge, onPress, rarity, isEarned = true, tag, status}
                 <BadgeMedal badge={badge} size={74} rarity={rarity} isEarned={isEarned} />
                 {tag && <Tag {...tag} style={styles.tag} />}
             </View>
-            <Text variant="smallLabel" tone={isEarned ? 'default' : 'secondary'} isCentered numberOfLines={2}>
+            <Text
+                variant="smallLabel"
+                tone={isEarned ? 'default' : 'secondary'}
+                isCentered
+                numberOfLines={label.includes(' ') ? 2 : 1}
+                adjustsFontSizeToFit>
                 {label}
             </Text>
         </Touchable>

@@ -23,7 +23,7 @@ export function TargetButton({child, badgeId, isCompact = false}: Props) {
             <Button
                 label={selectedLabel}
                 icon={Check}
-                variant="accent"
+                variant="selected"
                 isCompact={isCompact}
                 onPress={() => setIsTarget(false)}
             />

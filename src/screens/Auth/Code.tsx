@@ -29,10 +29,11 @@ export function EnterCode({email}: RouteProps['Auth/Code']) {
             />
             <CodeField
                 label="Sign-in code"
-                value={code}
-                onChangeText={setCode}
-                errorMessage={signIn.errorMessage}
-                onSubmitEditing={signIn.runAction}
+                characterCount={8}
+                code={code}
+                onChange={setCode}
+                onSubmit={signIn.runAction}
+                action={signIn}
             />
             <TextButton label="Send it again" onPress={() => runWithToast(resendEmail)} />
         </ScrollScreen>

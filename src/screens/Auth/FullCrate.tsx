@@ -15,7 +15,7 @@ const PICTURES = [
 
 /** The mascot, brimming with food. */
 export function FullCrate({diameter}: {diameter: number}) {
-    const backgroundColor = useTheme().theme.colors.warningSurface;
+    const backgroundColor = useTheme().theme.colors.halo;
 
     function getPosition(left: number, top: number) {
         return {position: 'absolute', left: left * diameter, top: top * diameter} as const;

@@ -38,8 +38,8 @@ export function SignIn() {
         }
     });
 
-    const footer = (
-        <>
+    const buttons = (
+        <View style={layout.tightStack}>
             <Notice message={notice} />
             <Notice tone="danger" message={signIn.errorMessage} />
             {PROVIDER_BUTTONS.map(({provider, ...buttonProps}) => (
@@ -56,11 +56,11 @@ export function SignIn() {
                 icon={Mail}
                 onPress={() => openScreen('Auth/Email', {})}
             />
-        </>
+        </View>
     );
 
     return (
-        <ScrollScreen footer={footer}>
+        <ScrollScreen>
             <View style={[layout.centered, styles.hero]}>
                 <FullCrate diameter={isShortScreen ? 160 : 290} />
                 <View>
@@ -72,6 +72,7 @@ export function SignIn() {
                     </Text>
                 </View>
             </View>
+            {buttons}
         </ScrollScreen>
     );
 }

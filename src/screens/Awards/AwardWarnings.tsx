@@ -12,7 +12,9 @@ import {selectAuthorName} from '../../services/store/selectors';
 
 function VitaminWarning({child, date}: {child: Child; date: string}) {
     const award = findVitaminAward(useHistory(child.id).awards, date, useCatalog());
-    const authorName = useAppState(state => award && selectAuthorName(state, award)) ?? 'Someone';
+    const authorName =
+        useAppState(state => award && (award.awardedBy === state.user?.id ? 'You' : selectAuthorName(state, award))) ??
+        'Someone';
     const day = date === useToday() ? 'today' : 'that day';
 
     return award && <Notice tone="warning" message={`${authorName} already gave ${child.name} vitamins ${day}.`} />;

@@ -3,18 +3,19 @@ import {AllergenBanner} from '../../components/AllergenBanner';
 import {BadgeBrowser} from '../../components/badges/BadgeBrowser';
 import {TARGET_TAG} from '../../components/badges/BadgeTile';
 import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
+import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import type {TagContent} from '../../components/Tag';
 import {listShortcutBadges, SOMETHING_NEW_BADGE_ID} from '../../entities/badgeSections';
+import {createFoodSearch} from '../../entities/search';
 import type {Badge} from '../../entities/types';
 import {listAwardableBadges} from '../../entities/visibility';
-import {formatCount} from '../../entities/wording';
 import {useCatalog} from '../../hooks/useApp';
 import {useChild, useLedgerSummary} from '../../hooks/useChild';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import type {ChildProps} from '../../navigation/routeProps';
+import {NoBadgeFound} from './NoBadgeFound';
 
 export function PickBadge({childId}: ChildProps) {
     const {pushScreen, closeModal} = useNavigation();
@@ -24,18 +25,27 @@ export function PickBadge({childId}: ChildProps) {
     const {recentBadgeIds, tryCounts} = useLedgerSummary(childId);
     // "Seal and add another" returns here, and the siblings carry over to the next food of the meal.
     const [meal, setMeal] = useState({sealedCount: 0, siblingIds: [] as string[]});
+    const [query, setQuery] = useState('');
     const badges = useMemo(() => listAwardableBadges(child, catalog, now), [child, catalog, now]);
     const shortcutBadges = useMemo(
         () => listShortcutBadges(badges, child, recentBadgeIds, catalog),
         [badges, child, recentBadgeIds, catalog],
     );
+    const searchFoods = useMemo(() => createFoodSearch(catalog.foods), [catalog]);
+    const bestMatch = query.trim() === '' ? undefined : searchFoods(query)[0];
+    const hiddenFood = bestMatch && child.hiddenFoodIds.includes(bestMatch.id) ? bestMatch : undefined;
+
+    function continueMeal(siblingIds: string[]) {
+        setMeal({sealedCount: meal.sealedCount + 1, siblingIds});
+        setQuery('');
+    }
 
     function pickBadge(badgeId: string) {
         return pushScreen('Awards/Pack', {
             childId,
             badgeId,
             siblingIds: meal.siblingIds,
-            onAddAnother: siblingIds => setMeal({sealedCount: meal.sealedCount + 1, siblingIds}),
+            onAddAnother: continueMeal,
         });
     }
 
@@ -44,32 +54,33 @@ export function PickBadge({childId}: ChildProps) {
             return TARGET_TAG;
         }
         if (foodId !== null && child.pinnedFoodIds.includes(foodId)) {
-            return {label: 'Pinned', color: 'crate'};
+            return {imageName: 'pin'};
         }
-        const isNew = foodId !== null && tryCounts.size > 0 && !tryCounts.has(foodId);
+        // Most foods are untried, so outside a search the tag would cover the grid.
+        const isNew = bestMatch && foodId !== null && !tryCounts.has(foodId);
         return isNew ? {label: 'New', color: 'primary'} : undefined;
     }
-
-    const hiddenCount = child.hiddenFoodIds.length;
-    const hiddenHint =
-        hiddenCount > 0 ? `${formatCount(hiddenCount, 'food is', 'foods are')} hidden for ${child.name}. ` : '';
 
     return (
         <Screen footer={meal.sealedCount > 0 && <Button label="Done" onPress={closeModal} />}>
             <BadgeBrowser
                 key={meal.sealedCount}
                 badges={badges}
+                query={query}
+                onQueryChange={setQuery}
                 shortcutBadges={shortcutBadges}
                 getTag={getTag}
                 onPick={badge => pickBadge(badge.id)}
                 header={<AllergenBanner child={child} />}
+                searchNotice={
+                    <Notice tone="warning" message={hiddenFood && `Left out for ${child.name}: ${hiddenFood.name}`} />
+                }
                 emptyState={
-                    <EmptyState
-                        picture="magnifier"
-                        title="No badge for that"
-                        message={`${hiddenHint}For a food we don't list, award “Something new” and add a note.`}>
-                        <Button label="Award “Something new”" onPress={() => pickBadge(SOMETHING_NEW_BADGE_ID)} />
-                    </EmptyState>
+                    <NoBadgeFound
+                        child={child}
+                        isFoodHidden={hiddenFood !== undefined}
+                        onSomethingNew={() => pickBadge(SOMETHING_NEW_BADGE_ID)}
+                    />
                 }
             />
         </Screen>

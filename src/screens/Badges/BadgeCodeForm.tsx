@@ -33,11 +33,11 @@ export function BadgeCodeForm({linkedCode, onSubmit}: Props) {
             <BadgeScanner onCode={submitCode} />
             <CodeField
                 label="Badge code"
-                placeholder="8 characters"
-                value={code}
-                onChangeText={setCode}
-                errorMessage={lookup.errorMessage}
-                onSubmitEditing={() => submitCode(code)}
+                characterCount={8}
+                code={code}
+                onChange={setCode}
+                onSubmit={() => submitCode(code)}
+                action={lookup}
             />
         </ScrollScreen>
     );

@@ -28,7 +28,7 @@ export function BadgeFacts({badge, food}: {badge: Badge; food: Food | undefined}
             {food && food.allergens.length > 0 && (
                 <Notice
                     tone="warning"
-                    message={`May contain ${formatAllergens(food.allergens)}. Always check labels.`}
+                    message={`Contains or may contain ${formatAllergens(food.allergens)}. Always check labels.`}
                 />
             )}
             <ChokingNotice food={food} />

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {BadgeBrowser} from '../../components/badges/BadgeBrowser';
 import {Button} from '../../components/Button';
@@ -21,6 +21,7 @@ export function BadgeList() {
     const {familyId} = useUser();
     const catalog = useCatalog();
     const now = useNow();
+    const [query, setQuery] = useState('');
     const badges = useMemo(() => listFamilyBadges(familyId, catalog, now), [familyId, catalog, now]);
     const openStudio = () => openScreen('Badges/New', {});
 
@@ -37,6 +38,8 @@ export function BadgeList() {
         <Screen>
             <BadgeBrowser
                 badges={badges}
+                query={query}
+                onQueryChange={setQuery}
                 getTag={getTag}
                 onPick={badge => openScreen('Badges/Show', {badgeId: badge.id})}
                 header={

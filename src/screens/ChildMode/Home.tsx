@@ -2,9 +2,7 @@ import {useTheme} from '@rneui/themed';
 import Lock from 'lucide-react-native/icons/lock';
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {TargetChip} from '../../components/badges/TargetChip';
 import {ChildAvatar} from '../../components/ChildAvatar';
-import {Chip} from '../../components/Chip';
 import {Grid} from '../../components/Grid';
 import {PictureButton} from '../../components/PictureButton';
 import {PlainIconButton} from '../../components/PlainIconButton';
@@ -12,9 +10,11 @@ import {ScrollScreen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {getAvatar} from '../../entities/avatars';
 import {isRanked} from '../../entities/families';
-import {useAppState, useServices} from '../../hooks/useApp';
+import {getTargetBadge} from '../../entities/visibility';
+import {useAppState, useCatalog, useServices} from '../../hooks/useApp';
 import {useChild} from '../../hooks/useChild';
 import {useNavigation} from '../../hooks/useNavigation';
+import {useNow} from '../../hooks/useNow';
 import {useIsScreenVisible} from '../../hooks/useScreen';
 import {useIsShortScreen} from '../../hooks/useScreenSize';
 import type {ChildProps} from '../../navigation/routeProps';
@@ -38,6 +38,8 @@ export function ChildHome({childId}: ChildProps) {
     const isShortScreen = useIsShortScreen();
     const child = useChild(childId);
     const hasLeaderboard = useAppState(state => isRanked(child, state.children));
+    const target = getTargetBadge(child, useCatalog(), useNow());
+    const imageSize = isShortScreen ? 48 : 68;
 
     // On this screen, Android's Back button would otherwise hand the child the phone's home screen.
     useEffect(() => backButton.subscribe(() => isScreenVisible), [backButton, isScreenVisible]);
@@ -69,22 +71,27 @@ export function ChildHome({childId}: ChildProps) {
                     <PictureButton
                         key={routeName}
                         {...buttonProps}
-                        imageSize={isShortScreen ? 48 : 68}
+                        imageSize={imageSize}
                         onPress={() => openScreen(routeName, {childId})}
                     />
                 ))}
-            </Grid>
-            <View style={[layout.wrappingRow, layout.centered]}>
-                <TargetChip child={child} />
+                {target && (
+                    <PictureButton
+                        label="My target"
+                        imageName={target.imageName}
+                        imageSize={imageSize}
+                        onPress={() => openScreen('Children/Badge', {childId, badgeId: target.id})}
+                    />
+                )}
                 {hasLeaderboard && (
-                    <Chip
-                        role="button"
+                    <PictureButton
                         label="Our team"
                         imageName="trophy"
+                        imageSize={imageSize}
                         onPress={() => openScreen('ChildMode/Leaderboard', {childId})}
                     />
                 )}
-            </View>
+            </Grid>
         </ScrollScreen>
     );
 }

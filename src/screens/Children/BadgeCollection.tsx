@@ -16,7 +16,10 @@ import {useNow} from '../../hooks/useNow';
 import {layout} from '../../styles/layout';
 import type {SectionProps} from './SectionProps';
 
-/** Earned badges lead each section in color; the rest are gray. */
+/** More gray badges than this would bury the next section's earned ones. */
+const UNEARNED_PREVIEW_COUNT = 4;
+
+/** Earned badges lead each section in color, then the target; the rest are gray. */
 export function BadgeCollection({child, header}: SectionProps) {
     const {openScreen} = useNavigation();
     const catalog = useCatalog();
@@ -26,7 +29,11 @@ export function BadgeCollection({child, header}: SectionProps) {
     const sections = useMemo(() => {
         const badges = listGridBadges(child, catalog, summary, now);
         const earnedBadges = badges.filter(badge => summary.earnedBadges.has(badge.id));
-        return groupBadges([...new Set([...earnedBadges, ...badges])], catalog);
+        const leadingBadges = new Set([...earnedBadges, ...badges.filter(badge => badge.id === child.targetBadgeId)]);
+        return groupBadges([...new Set([...leadingBadges, ...badges])], catalog).map(section => ({
+            ...section,
+            previewCount: section.badges.filter(badge => leadingBadges.has(badge)).length + UNEARNED_PREVIEW_COUNT,
+        }));
     }, [child, catalog, summary, now]);
 
     function renderTile(badge: Badge) {

@@ -7,8 +7,7 @@ import {OptionTile} from '../../components/OptionTile';
 import {Text} from '../../components/Text';
 import {formatAmount} from '../../entities/currency';
 import type {Child} from '../../entities/types';
-import {describeFoodsTried} from '../../entities/wording';
-import {useLedgerSummary} from '../../hooks/useChild';
+import {useFoodsTriedCaption} from '../../hooks/useChild';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useIsNarrowScreen} from '../../hooks/useScreenSize';
 import {getAvatar} from '../../entities/avatars';
@@ -19,7 +18,7 @@ export function ProfileCard({child}: {child: Child}) {
     const {colors, mode} = useTheme().theme;
     const {openScreen} = useNavigation();
     const isNarrowScreen = useIsNarrowScreen();
-    const {tryCounts} = useLedgerSummary(child.id);
+    const caption = useFoodsTriedCaption(child.id);
     const backgroundColor = mode === 'dark' ? colors.infoSurface : getAvatar(child.avatarColor).paleColor;
 
     return (
@@ -32,7 +31,7 @@ export function ProfileCard({child}: {child: Child}) {
                         {formatAmount(child.balance, child.currency)}
                     </Text>
                 </View>
-                <Text variant="caption">{describeFoodsTried(tryCounts.size)}</Text>
+                <Text variant="caption">{caption}</Text>
             </View>
             <View style={styles.progressLink}>
                 <OptionTile

@@ -34,7 +34,8 @@ export function Backdrop() {
                     <Svg width={CANVAS_SIZE} height={CANVAS_SIZE} viewBox="-100 -100 200 200">
                         <Defs>
                             <RadialGradient id="rays" cx={0} cy={0} r={100} gradientUnits="userSpaceOnUse">
-                                <Stop offset={0} stopColor={brandColors.white} stopOpacity={0.2} />
+                                <Stop offset={0.05} stopColor={brandColors.white} stopOpacity={0} />
+                                <Stop offset={0.35} stopColor={brandColors.white} stopOpacity={0.14} />
                                 <Stop offset={1} stopColor={brandColors.white} stopOpacity={0} />
                             </RadialGradient>
                         </Defs>
@@ -46,4 +47,4 @@ export function Backdrop() {
     );
 }
 
-const styles = StyleSheet.create({clip: {overflow: 'hidden'}, focus: {height: '58%'}});
+const styles = StyleSheet.create({clip: {overflow: 'hidden'}, focus: {height: '70%'}});

@@ -68,7 +68,7 @@ export function Reveal({award, badge, timeline, isSkipped}: Props) {
                     {badge.name}
                 </Text>
                 {milestone !== undefined && (
-                    <Text variant="heading" isCentered style={styles.cheer}>
+                    <Text variant="heading" tone="white" isCentered>
                         {milestone === 1 ? 'First try. So brave!' : `That's ${milestone} tries. Amazing!`}
                     </Text>
                 )}
@@ -99,6 +99,5 @@ const styles = StyleSheet.create({
     frameLabelRow: {alignItems: 'center', zIndex: 1},
     frameLabel: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: radius.round},
     medal: {marginTop: spacing.xs, marginBottom: spacing.md},
-    cheer: {color: brandColors.accent},
     fact: {padding: spacing.lg, borderRadius: radius.card, backgroundColor: brandColors.white},
 });

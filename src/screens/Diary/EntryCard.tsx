@@ -6,7 +6,7 @@ import {type PressHandler, Touchable} from '../../components/Touchable';
 import {layout} from '../../styles/layout';
 
 interface Props {
-    picture: ReactNode;
+    picture?: ReactNode;
     title: string;
     caption: string;
     trailing?: ReactNode;

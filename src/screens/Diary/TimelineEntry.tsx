@@ -28,7 +28,6 @@ export function TimelineEntry({exposure, tryNumber, today}: {exposure: Award; tr
             </View>
             <View style={styles.entry}>
                 <EntryCard
-                    picture={exposureLevel && <Artwork name={`exposure-${exposureLevel}`} size={30} />}
                     title={joinCaption([
                         exposureLevel ? EXPOSURE_LABELS[exposureLevel] : 'Tried',
                         rating && RATING_LABELS[rating],

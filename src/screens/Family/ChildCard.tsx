@@ -10,9 +10,9 @@ import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {formatAmount} from '../../entities/currency';
+import {canManageChild} from '../../entities/permissions';
 import type {Child} from '../../entities/types';
-import {describeFoodsTried} from '../../entities/wording';
-import {useLedgerSummary} from '../../hooks/useChild';
+import {useFoodsTriedCaption, useLedgerSummary} from '../../hooks/useChild';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useIsNarrowScreen} from '../../hooks/useScreenSize';
 import {layout} from '../../styles/layout';
@@ -23,7 +23,8 @@ export function ChildCard({child}: {child: Child}) {
     const styles = useStyles();
     const {openScreen} = useNavigation();
     const isNarrowScreen = useIsNarrowScreen();
-    const {sealedAwards, tryCounts} = useLedgerSummary(child.id);
+    const {sealedAwards} = useLedgerSummary(child.id);
+    const caption = useFoodsTriedCaption(child.id);
     const balance = <Amount amount={child.balance} currency={child.currency} variant="title" />;
 
     return (
@@ -45,7 +46,7 @@ export function ChildCard({child}: {child: Child}) {
                             balance
                         ) : (
                             <Text variant="caption" tone="secondary">
-                                {describeFoodsTried(tryCounts.size)}
+                                {caption}
                             </Text>
                         )}
                     </View>
@@ -60,7 +61,7 @@ export function ChildCard({child}: {child: Child}) {
             </View>
             <ExcludedCrateNotice child={child} />
             <CrateBanner child={child} />
-            <RecentBadges child={child} />
+            {canManageChild(child) && <RecentBadges child={child} />}
         </Card>
     );
 }

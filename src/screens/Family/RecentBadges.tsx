@@ -1,22 +1,22 @@
 import {View} from 'react-native';
 import {BadgeMedal} from '../../components/badges/BadgeMedal';
-import {TargetChip} from '../../components/badges/TargetChip';
 import type {Child} from '../../entities/types';
 import {isBadgeExcluded} from '../../entities/visibility';
 import {useCatalog} from '../../hooks/useApp';
 import {useLedgerSummary} from '../../hooks/useChild';
+import {useIsNarrowScreen} from '../../hooks/useScreenSize';
 import {layout} from '../../styles/layout';
-
-const BADGE_COUNT = 3;
+import {TargetChip} from './TargetChip';
 
 /** The latest badges that the child has opened, and their target. */
 export function RecentBadges({child}: {child: Child}) {
     const catalog = useCatalog();
     const {earnedBadges} = useLedgerSummary(child.id);
+    const badgeCount = useIsNarrowScreen() ? 1 : 3;
     const badges = [...earnedBadges.keys()]
         .flatMap(badgeId => catalog.badgesById.get(badgeId) ?? [])
         .filter(badge => !isBadgeExcluded(badge, child, catalog))
-        .slice(0, BADGE_COUNT);
+        .slice(0, badgeCount);
     if (badges.length === 0 && child.targetBadgeId === null) {
         return null;
     }

@@ -15,9 +15,10 @@ export function ExclusionSummary({child}: {child: Child}) {
     const hiddenFoods = useCatalog().foods.filter(food => child.hiddenFoodIds.includes(food.id));
 
     return (
-        <ScrollScreen
-            footer={<Notice message={`Only ${child.name}’s parents can change this. Always check labels.`} />}>
+        <ScrollScreen>
+            {' '}
             <AllergenBanner child={child} />
+            <Notice message={`Only ${child.name}’s parents can change this. Always check labels.`} />
             {hiddenFoods.length === 0 ? (
                 <EmptyState
                     picture="category-vegetables"

@@ -56,10 +56,11 @@ export function ResetByEmail({onReset}: {onReset: () => Promise<void>}) {
                 <Intro picture="envelope" title="Check your inbox" message="The code works for 15 minutes." />
                 <CodeField
                     label="Reset code"
-                    value={code}
-                    onChangeText={setCode}
-                    errorMessage={codeError}
-                    onSubmitEditing={() => setStep('newPin')}
+                    characterCount={8}
+                    code={code}
+                    onChange={setCode}
+                    onSubmit={() => setStep('newPin')}
+                    action={{errorMessage: codeError, isRefused: true, clearError: () => setCodeError(undefined)}}
                 />
                 <TextButton label="Send it again" onPress={requestCode.runAction} />
             </ScrollScreen>

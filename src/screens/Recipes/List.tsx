@@ -6,6 +6,7 @@ import {LoadScreen} from '../../components/LoadScreen';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
+import {Text} from '../../components/Text';
 import {getAvatar} from '../../entities/avatars';
 import {groupByFamily} from '../../entities/families';
 import {useAppState} from '../../hooks/useApp';
@@ -49,7 +50,9 @@ export function RecipeList() {
                     ))}
                 </ChipScroller>
             )}
-            <Notice message={`Ideas for ${child.name}. Always check the recipe page and the labels.`} />
+            <Text variant="caption" tone="secondary">
+                Ideas for {child.name}. Always check the recipe page and the labels.
+            </Text>
         </>
     );
 

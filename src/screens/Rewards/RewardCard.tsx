@@ -22,19 +22,22 @@ interface Props {
     child: Child;
 }
 
-function SavingsProgress({reward, child}: Props) {
-    if (child.currency === 'stars' && reward.cost <= MAX_COUNTABLE_STARS) {
-        return <StarRows earnedCount={child.balance} slotCount={reward.cost} size={18} />;
+function CostAndSavings({reward: {cost, title}, child: {balance, currency}}: Props) {
+    if (currency === 'stars' && cost <= MAX_COUNTABLE_STARS) {
+        return (
+            <View accessible aria-label={formatAmount(cost, currency)} style={layout.tightRow}>
+                <StarRows earnedCount={balance} slotCount={cost} size={22} />
+                <Text variant="subheading">{cost}</Text>
+            </View>
+        );
     }
     return (
-        child.balance < reward.cost && (
-            <ProgressBar
-                label={`Saved for ${reward.title}`}
-                value={child.balance}
-                maximum={reward.cost}
-                color={brandColors.accent}
-            />
-        )
+        <View style={layout.tightRow}>
+            <Amount amount={cost} currency={currency} variant="subheading" />
+            {balance < cost && (
+                <ProgressBar label={`Saved for ${title}`} value={balance} maximum={cost} color={brandColors.accent} />
+            )}
+        </View>
     );
 }
 
@@ -56,10 +59,7 @@ export function RewardCard({reward, child, canEdit}: Props & {canEdit: boolean})
             </View>
             <View style={layout.fill}>
                 <Text variant="heading">{reward.title}</Text>
-                <View style={layout.tightRow}>
-                    <Amount amount={reward.cost} currency={child.currency} variant="subheading" />
-                    <SavingsProgress reward={reward} child={child} />
-                </View>
+                <CostAndSavings reward={reward} child={child} />
             </View>
         </>
     );

@@ -36,11 +36,11 @@ export function AcceptInvitation({inviteCode}: RouteProps['Sharing/Accept']) {
             />
             <CodeField
                 label="Invitation code"
-                placeholder="12 characters"
-                value={code}
-                onChangeText={setCode}
-                errorMessage={accept.errorMessage}
-                onSubmitEditing={accept.runAction}
+                characterCount={12}
+                code={code}
+                onChange={setCode}
+                onSubmit={accept.runAction}
+                action={accept}
             />
         </ScrollScreen>
     );

@@ -8,8 +8,9 @@ import {useNow} from '../../hooks/useNow';
 import {layout} from '../../styles/layout';
 import {radius, spacing} from '../../styles/tokens';
 import {Artwork} from '../Artwork';
+import {ChipScroller} from '../ChipScroller';
 import {Text} from '../Text';
-import {type PressHandler, Touchable} from '../Touchable';
+import {Touchable} from '../Touchable';
 import {BadgeMedal} from './BadgeMedal';
 
 function describeTimeLeft({availableTo}: Badge, now: Date): string {
@@ -20,26 +21,33 @@ function describeTimeLeft({availableTo}: Badge, now: Date): string {
     return `Limited edition · ${dayCount === 0 ? 'last day' : `${formatCount(dayCount, 'day')} left`}`;
 }
 
-/** A limited edition that is open now. */
-export function LimitedBanner({badge, onPress}: {badge: Badge; onPress: PressHandler}) {
+/** The limited editions that are open now. Several share one row that scrolls sideways. */
+export function LimitedBanners({badges, onPick}: {badges: Badge[]; onPick: (badge: Badge) => Promise<void>}) {
     const styles = useStyles();
     const now = useNow();
+    const isSingle = badges.length === 1;
 
-    return (
-        <Touchable onPress={onPress} style={[layout.row, styles.banner]}>
+    const banners = badges.map(badge => (
+        <Touchable
+            key={badge.id}
+            onPress={() => onPick(badge)}
+            style={[layout.row, styles.banner, !isSingle && styles.scrollingBanner]}>
             <BadgeMedal badge={badge} size={54} />
             <View style={layout.fill}>
                 <Text variant="heading">{badge.name}</Text>
-                <Text variant="caption" style={styles.caption}>
+                <Text variant="smallLabel" style={styles.caption}>
                     {describeTimeLeft(badge, now)}
                 </Text>
             </View>
-            <Artwork name="hourglass" size={28} />
+            {isSingle && <Artwork name="hourglass" size={28} />}
         </Touchable>
-    );
+    ));
+
+    return isSingle ? banners : <ChipScroller>{banners}</ChipScroller>;
 }
 
 const useStyles = makeStyles(({colors}) => ({
     banner: {padding: spacing.md, borderRadius: radius.card, backgroundColor: colors.infoSurface},
+    scrollingBanner: {width: 266},
     caption: {color: colors.infoText},
 }));

@@ -4,7 +4,7 @@ import {getTargetBadge} from '../../entities/visibility';
 import {useCatalog} from '../../hooks/useApp';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
-import {Chip} from '../Chip';
+import {Chip} from '../../components/Chip';
 
 /** The badge that the child aims for, if there is one. */
 export function TargetChip({child}: {child: Child}) {
