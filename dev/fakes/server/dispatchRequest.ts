@@ -30,7 +30,7 @@ interface DispatchTarget {
 async function readBody(request: Request): Promise<unknown> {
     if (request.headers.get('Content-Type')?.startsWith('multipart/form-data')) {
         const form = await request.formData();
-        return {name: form.get('name'), foodId: form.get('foodId'), trivia: form.getAll('trivia')};
+        return {name: form.getAll('name')[0], foodId: form.getAll('foodId')[0], trivia: form.getAll('trivia')};
     }
     const text = await request.text();
     return text === '' ? undefined : JSON.parse(text);
