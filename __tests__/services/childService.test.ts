@@ -2,6 +2,8 @@ import {OfflineError, UnreachableError} from '../../src/services/errors';
 import {createCarrotAward, setOnline, setUpFamily} from './harness';
 
 const newChild = {name: 'Leo', birthYear: 2022, currency: 'stars', avatarColor: '#BFE3FF'};
+const noExclusions = {excludedFoodIds: [], excludedCategories: [], excludedAllergens: []};
+const eggExclusions = {...noExclusions, excludedAllergens: ['egg']};
 
 test('a created child is in the store without waiting for a pull', async () => {
     const {server, app} = await setUpFamily();
@@ -38,11 +40,39 @@ test('a saved exclusion hides its foods without waiting for a pull', async () =>
     expect(app.getState().children[0].hiddenFoodIds).toEqual(['peanut', 'peanut-butter']);
 });
 
+test("saving exclusions keeps another member's allergen that was not pulled yet", async () => {
+    const {server, app, child} = await setUpFamily();
+    server.areLiveUpdatesEnabled = false;
+    server.updateChild(child, {excludedAllergens: ['peanut']});
+
+    await app.children.updateExclusions(child.id, noExclusions, eggExclusions);
+
+    expect(child.excludedAllergens).toEqual(['peanut', 'egg']);
+});
+
+test("exclusions are not saved when the server's rules cannot be read", async () => {
+    const {server, app, child} = await setUpFamily();
+    server.network.dropNextRequest('GET /sync');
+
+    const update = app.children.updateExclusions(child.id, noExclusions, eggExclusions);
+
+    await expect(update).rejects.toBeInstanceOf(UnreachableError);
+    expect(child.excludedAllergens).toEqual([]);
+});
+
+test('unchanged exclusions send no request', async () => {
+    const {server, app, child} = await setUpFamily();
+    server.network.requests.length = 0;
+
+    await app.children.updateExclusions(child.id, noExclusions, noExclusions);
+
+    expect(server.network.requests).toEqual([]);
+});
+
 test('a preview of exclusions saves nothing', async () => {
     const {app, child} = await setUpFamily();
-    const exclusions = {excludedFoodIds: [], excludedCategories: [], excludedAllergens: ['egg']};
 
-    const hiddenItems = await app.children.previewExclusions(child.id, exclusions);
+    const hiddenItems = await app.children.previewExclusions(child.id, eggExclusions);
 
     expect(hiddenItems.hiddenRecipeIds).toEqual(['broccoli-frittata']);
     expect(child.excludedAllergens).toEqual([]);

@@ -1,4 +1,6 @@
+import {areExclusionsEqual, rebaseExclusions} from '../entities/exclusions';
 import type {Child, Exclusions, HiddenItems, Schemas} from '../entities/types';
+import {ApiError} from './errors';
 import {Mutex} from './Mutex';
 import type {SessionManager} from './session/SessionManager';
 import type {UserSession} from './session/UserSession';
@@ -9,8 +11,10 @@ export type ChildChanges = Schemas['ChildUpdate'];
 
 export interface ChildService {
     createChild(newChild: NewChild): Promise<Child>;
-    /** Also sets exclusions and the clean plate and leaderboard switches. A change of currency sends the queue first. */
+    /** Replaces each field in `changes`. A change of currency sends the queue first. */
     updateChild(childId: string, changes: ChildChanges): Promise<void>;
+    /** Applies the difference between `base` and `draft` to the server's rules, which may be newer than the store's. */
+    updateExclusions(childId: string, base: Exclusions, draft: Exclusions): Promise<void>;
     deleteChild(childId: string): Promise<void>;
     /** Resolves to what `exclusions` would hide. Saves nothing. */
     previewExclusions(childId: string, exclusions: Exclusions): Promise<HiddenItems>;
@@ -33,6 +37,15 @@ async function sendChildChanges(session: UserSession, childId: string, changes: 
     }
 }
 
+async function fetchChild({api}: UserSession, childId: string): Promise<Child> {
+    const {children} = await api.sendRequest(client => client.GET('/sync'));
+    const child = children.find(({id}) => id === childId);
+    if (!child) {
+        throw new ApiError(404, 'notFound');
+    }
+    return child;
+}
+
 export function createChildService(sessions: SessionManager): ChildService {
     // Quick taps on switches and pins have to reach the server in order, each based on the result of the last.
     const updateMutex = new Mutex();
@@ -44,6 +57,12 @@ export function createChildService(sessions: SessionManager): ChildService {
 
     return {
         updateChild,
+        async updateExclusions(childId, base, draft) {
+            if (!areExclusionsEqual(base, draft)) {
+                const latest = await fetchChild(sessions.getSession(), childId);
+                await updateChild(childId, rebaseExclusions(base, draft, latest));
+            }
+        },
         async createChild(newChild) {
             const session = sessions.getSession();
             const child = await session.requestIds.sendWithId(newChild, id =>
