@@ -32,7 +32,7 @@ export interface AwardService {
     editAward(award: Award, details: Partial<AwardDetails>): Promise<void>;
     retryOperation(failedOperationId: number): Promise<void>;
     discardOperation(failedOperationId: number): Promise<void>;
-    /** Settles a `noteConflict`. The edit's other fields are saved with either choice. */
+    /** Settles a `noteConflict`. The edit's other fields have already been saved. */
     resolveNoteConflict(failedOperationId: number, keptNote: 'mine' | 'theirs'): Promise<void>;
 }
 
@@ -40,22 +40,17 @@ function normalizeNote(note: string | null | undefined): string | null {
     return note?.trim() || null;
 }
 
-function getChangedFields(award: Award, details: Partial<AwardDetails>): EditOperation['fields'] {
+/** The note is a group of its own, so that a `noteConflict` neither delays nor later replays the other fields. */
+function groupChangedFields(award: Award, details: Partial<AwardDetails>): EditOperation['fields'][] {
     const {exposureLevel = award.exposureLevel, rating = award.rating, tastingDate = award.tastingDate} = details;
     const note = details.note === undefined ? award.note : normalizeNote(details.note);
-    return {
-        ...(note !== award.note && {note, expectedNote: award.note}),
+    const noteFields = note === award.note ? {} : {note, expectedNote: award.note};
+    const otherFields = {
         ...(exposureLevel !== award.exposureLevel && {exposureLevel}),
         ...(rating !== award.rating && {rating}),
         ...(tastingDate !== award.tastingDate && {tastingDate}),
     };
-}
-
-function removeNoteChange(operation: EditOperation): EditOperation | null {
-    const fields = {...operation.fields};
-    delete fields.note;
-    delete fields.expectedNote;
-    return Object.keys(fields).length > 0 ? {...operation, fields} : null;
+    return [noteFields, otherFields].filter(fields => Object.keys(fields).length > 0);
 }
 
 export function createAwardService(sessions: SessionManager, store: AppStore): AwardService {
@@ -75,9 +70,9 @@ export function createAwardService(sessions: SessionManager, store: AppStore): A
         return award;
     }
 
-    async function enqueueOperation(operation: Operation): Promise<void> {
+    async function enqueueOperations(operations: Operation[]): Promise<void> {
         const {queue, syncLoop} = sessions.getSession();
-        await queue.addOperation(operation);
+        await queue.addOperations(operations);
         syncLoop.requestCycle();
     }
 
@@ -113,12 +108,12 @@ export function createAwardService(sessions: SessionManager, store: AppStore): A
                     tastingDate: tastingDate ?? getCalendarDate(now),
                 },
             };
-            await enqueueOperation(operation);
+            await enqueueOperations([operation]);
             return predictAward(operation, child, userId);
         },
         async openAward(award) {
             if (getCurrentAward(award).state === 'sealed') {
-                await enqueueOperation({type: 'open', childId: award.childId, awardId: award.id});
+                await enqueueOperations([{type: 'open', childId: award.childId, awardId: award.id}]);
             }
         },
         async voidAward(award) {
@@ -134,26 +129,22 @@ export function createAwardService(sessions: SessionManager, store: AppStore): A
             if (refusal) {
                 throw new ApiError(409, refusal);
             }
-            await enqueueOperation({type: 'void', childId: award.childId, awardId: award.id});
+            await enqueueOperations([{type: 'void', childId: award.childId, awardId: award.id}]);
         },
         async editAward(award, details) {
-            const {childId, id} = getCurrentAward(award);
-            const fields = getChangedFields(award, details);
-            if (Object.keys(fields).length > 0) {
-                await enqueueOperation({type: 'edit', childId, awardId: id, fields});
-            }
+            const {childId, id: awardId} = getCurrentAward(award);
+            await enqueueOperations(
+                groupChangedFields(award, details).map(fields => ({type: 'edit', childId, awardId, fields})),
+            );
         },
         retryOperation: id => resolveFailure(id, entry => entry.operation),
         discardOperation: id => resolveFailure(id, () => null),
         resolveNoteConflict: (causeId, keptNote) =>
             resolveFailure(causeId, ({id, operation}, {currentNote = null}) => {
-                if (operation.type !== 'edit') {
-                    return operation;
-                }
                 if (keptNote === 'theirs') {
-                    return removeNoteChange(operation);
+                    return null;
                 }
-                return id === causeId
+                return id === causeId && operation.type === 'edit'
                     ? {...operation, fields: {...operation.fields, expectedNote: currentNote}}
                     : operation;
             }),

@@ -95,6 +95,17 @@ test.each([
     expect(app.getState().failedOperations).toEqual([]);
 });
 
+test.each(['mine', 'theirs'])('choosing %s does not undo a rating that was changed since', async keptNote => {
+    const {server, app, child, failure} = await setUpNoteConflict();
+    await app.awards.editAward(app.getAwards(child)[0], {rating: 'disliked'});
+    await waitUntilIdle();
+
+    await app.awards.resolveNoteConflict(failure.id, keptNote);
+    await waitUntilIdle();
+
+    expect(server.database.awards).toMatchObject([{rating: 'disliked'}]);
+});
+
 test('an offline void of points that were spent meanwhile fails without a negative balance', async () => {
     const {server, app, child} = await setUpFamily();
     const award = await seedAward(server, child);

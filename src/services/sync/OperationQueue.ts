@@ -36,10 +36,14 @@ export class OperationQueue {
         return this.entries.find(entry => entry.delivery.state === 'pending');
     }
 
-    addOperation(operation: Operation): Promise<void> {
+    addOperations(operations: Operation[]): Promise<void> {
         return this.updateEntries(entries => [
             ...entries,
-            {id: this.nextId++, operation, delivery: {state: 'pending'}},
+            ...operations.map((operation): QueueEntry => ({
+                id: this.nextId++,
+                operation,
+                delivery: {state: 'pending'},
+            })),
         ]);
     }
 
