@@ -97,6 +97,15 @@ test('redeeming a day after an unanswered redemption appeared in history charges
     expect(app.getBalance(child)).toBe(50);
 });
 
+test('redeeming after an unanswered redemption was refunded charges again', async () => {
+    const {server, app, child, reward} = await setUpUnansweredRedemption();
+    await app.rewards.refundRedemption(server.database.redemptions[0].id);
+
+    await app.rewards.redeemReward(reward, '1234');
+
+    expect(app.getBalance(child)).toBe(75);
+});
+
 test('a wrong PIN on the retry of a stored redemption does not become the offline PIN', async () => {
     const {app, reward} = await setUpUnansweredRedemption();
     await app.pin.verifyPin('1234');

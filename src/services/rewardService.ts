@@ -25,14 +25,17 @@ function findRedemption({cache}: UserSession, childId: string, redemptionId: str
     return findRecord(cache.state, childId)?.history.redemptions.find(({id}) => id === redemptionId);
 }
 
+/** True when redeeming `reward` again is a retry of `attempt`, and not a second purchase. */
+function isRetry(session: UserSession, reward: Reward, attempt: {id: string; attemptedAt: number}): boolean {
+    const redemption = findRedemption(session, reward.childId, attempt.id);
+    return !redemption || (redemption.state === 'redeemed' && Date.now() - attempt.attemptedAt < RETRY_WINDOW_MS);
+}
+
 /** Stores the id before it is sent, so that it is reused after a lost response, a double tap or a restart. */
 async function reserveRedemptionId(session: UserSession, reward: Reward): Promise<string> {
     const {redemptionAttempts} = session.sessionStorage.record;
     const attempt = redemptionAttempts[reward.id];
-    const isRetry =
-        attempt !== undefined &&
-        (Date.now() - attempt.attemptedAt < RETRY_WINDOW_MS || !findRedemption(session, reward.childId, attempt.id));
-    const id = isRetry ? attempt.id : createUuid();
+    const id = attempt && isRetry(session, reward, attempt) ? attempt.id : createUuid();
     await session.sessionStorage.updateRecord({
         redemptionAttempts: {...redemptionAttempts, [reward.id]: {id, attemptedAt: Date.now()}},
     });
