@@ -1,5 +1,6 @@
 import {FakeServer} from '../../../dev/fakes/server/FakeServer';
 import {describeError} from '../../../src/services/describeError';
+import {UnreachableError} from '../../../src/services/errors';
 import {restartApp, setOnline, setUpFamily, startSignedInApp} from '../harness';
 
 const enterPin = (app, pin) => app.pin.verifyPin(pin).then(() => 'accepted', describeError);
@@ -22,6 +23,23 @@ test('creating a PIN sets hasPin', async () => {
     await app.pin.createPin('2468');
 
     expect(app.getState().user.hasPin).toBe(true);
+});
+
+test('creating a PIN again after a lost response succeeds', async () => {
+    const server = new FakeServer();
+    const app = await startSignedInApp(server, 'parent');
+    server.network.dropNextResponse('PUT /account/pin');
+    await expect(app.pin.createPin('2468')).rejects.toBeInstanceOf(UnreachableError);
+
+    await app.pin.createPin('2468');
+
+    expect(app.childMode.canStartChildMode()).toBe(true);
+});
+
+test('creating a PIN does not replace one that another device has set', async () => {
+    const {app} = await setUpFamily();
+
+    await expect(app.pin.createPin('2468')).rejects.toMatchObject({errorCode: 'wrongPin'});
 });
 
 test('two devices store different hashes of one PIN', async () => {

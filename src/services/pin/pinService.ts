@@ -56,7 +56,8 @@ export function createPinService(sessions: SessionManager, device: Device): PinS
     return {
         async createPin(pin) {
             const session = sessions.getSession();
-            await session.api.sendRequest(client => client.PUT('/account/pin', {body: {pin}}));
+            // The server ignores `currentPin` while no PIN is set, and requires it in a retry after a lost response.
+            await session.api.sendRequest(client => client.PUT('/account/pin', {body: {pin, currentPin: pin}}));
             await storeNewPin(session, pin);
         },
         async changePin(currentPin, pin) {
