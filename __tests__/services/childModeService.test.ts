@@ -1,4 +1,4 @@
-import {createApp, recordValues, restartApp, setOnline, setUpFamily, waitUntilIdle} from './harness';
+import {createApp, recordValues, restartApp, setOnline, setUpFamily, signIn, waitUntilIdle} from './harness';
 
 const selectIsAdultMode = state => state.sessionStatus === 'signedIn' && state.childModeChildId === null;
 
@@ -6,6 +6,13 @@ async function setUpChildMode() {
     const family = await setUpFamily();
     await family.app.pin.verifyPin('1234');
     await family.app.childMode.startChildMode(family.child.id);
+    return family;
+}
+
+async function setUpExpiredChildMode() {
+    const family = await setUpChildMode();
+    family.server.expireSessions();
+    await waitUntilIdle();
     return family;
 }
 
@@ -48,6 +55,41 @@ test.each([
 
     expect(family.app.getState().children).toEqual([]);
     expect(adultModeValues).toEqual([false]);
+});
+
+test('signing in again after a 401 and a restart resumes child mode', async () => {
+    const {server, app, child} = await setUpExpiredChildMode();
+    const restartedApp = await restartApp(server, app);
+
+    await signIn(restartedApp, 'parent');
+
+    expect(restartedApp.getState().childModeChildId).toBe(child.id);
+});
+
+test('another account does not inherit the child mode of an expired session', async () => {
+    const {app} = await setUpExpiredChildMode();
+
+    await signIn(app, 'other-parent');
+
+    expect(app.getState().childModeChildId).toBeNull();
+});
+
+test('the PIN leaves a resumed child mode offline', async () => {
+    const {app} = await setUpExpiredChildMode();
+    await signIn(app, 'parent');
+    await setOnline(app, false);
+
+    await app.childMode.leaveChildMode('1234');
+
+    expect(app.getState().childModeChildId).toBeNull();
+});
+
+test('a resumed child mode leaves no second keychain item', async () => {
+    const {app} = await setUpExpiredChildMode();
+
+    await signIn(app, 'parent');
+
+    expect([...app.device.secureStorage.entries.keys()]).toEqual(['session.v1']);
 });
 
 test('a wrong PIN does not leave child mode', async () => {

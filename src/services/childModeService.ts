@@ -2,7 +2,7 @@ import {ApiError} from './errors';
 import type {PinService} from './pin/pinService';
 import type {SessionManager} from './session/SessionManager';
 
-/** The store holds `childModeChildId`. It survives a restart, and only the PIN or the end of the session clears it. */
+/** The store holds `childModeChildId`. It survives a restart and an expired session, and only the PIN clears it. */
 export interface ChildModeService {
     /** False until the keychain holds the PIN's hash, which creating or verifying the PIN stores. */
     canStartChildMode(): boolean;
@@ -12,7 +12,11 @@ export interface ChildModeService {
     leaveChildMode(pin: string): Promise<void>;
 }
 
-export function createChildModeService(sessions: SessionManager, pinService: PinService): ChildModeService {
+export function createChildModeService(
+    sessions: SessionManager,
+    pinService: PinService,
+    onLeave: () => void,
+): ChildModeService {
     const canStartChildMode = (): boolean => Boolean(sessions.currentSession?.sessionStorage.record.pinHash);
     return {
         canStartChildMode,
@@ -26,6 +30,7 @@ export function createChildModeService(sessions: SessionManager, pinService: Pin
             const {sessionStorage} = sessions.getSession();
             await pinService.verifyPin(pin);
             await sessionStorage.updateRecord({childModeChildId: null});
+            onLeave();
         },
     };
 }

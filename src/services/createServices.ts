@@ -70,13 +70,17 @@ export function createServices(dependencies: ServiceDependencies): Services {
         }
     }
 
+    function announceNotifications(): void {
+        announcementListeners.forEach(listener => listener());
+    }
+
     const sessions = new SessionManager({
         connection,
         device,
         store,
         createWebSocket,
         sendAlert: (userIds, payload) => push.send(userIds, payload),
-        announceNotifications: () => announcementListeners.forEach(listener => listener()),
+        announceNotifications,
         reportError,
     });
     const start = (): Promise<void> => (startup ??= restoreAndSubscribe());
@@ -125,7 +129,7 @@ export function createServices(dependencies: ServiceDependencies): Services {
         children: createChildService(sessions),
         rewards: createRewardService(sessions),
         pin,
-        childMode: createChildModeService(sessions, pin),
+        childMode: createChildModeService(sessions, pin, announceNotifications),
         memberships: createMembershipService(sessions, registerForAlerts),
         badges,
         account: createAccountService(sessions),

@@ -13,6 +13,16 @@ async function sendAward(app, child) {
     await waitUntilIdle();
 }
 
+/** Gran's phone is in child mode for Ava, of another family, when Mia receives an award. */
+async function setUpAlertDuringChildMode() {
+    const family = await setUpPermittedAlerts();
+    const {server, app, carerApp, carer, child} = family;
+    await carerApp.pin.createPin('2468');
+    await carerApp.childMode.startChildMode(server.addChild(carer, {name: 'Ava'}).id);
+    await sendAward(app, child);
+    return family;
+}
+
 test('an award alerts the other members and not its author', async () => {
     const {app, carerApp, child} = await setUpPermittedAlerts();
 
@@ -102,4 +112,30 @@ test.each([
     await waitUntilIdle();
 
     expect(listAlertTitles(family.carerApp)).toEqual([]);
+});
+
+test('child mode shows no alert about another child', async () => {
+    const {carerApp} = await setUpAlertDuringChildMode();
+
+    expect(listAlertTitles(carerApp)).toEqual([]);
+});
+
+test('leaving child mode delivers the alerts about other children', async () => {
+    const {server, carerApp} = await setUpAlertDuringChildMode();
+    server.areLiveUpdatesEnabled = false;
+
+    await carerApp.childMode.leaveChildMode('2468');
+    await waitUntilIdle();
+
+    expect(listAlertTitles(carerApp)).toEqual(['A new crate for Mia']);
+});
+
+test('child mode shows an alert about the child who holds the phone', async () => {
+    const {app, carerApp, child} = await setUpPermittedAlerts();
+    await carerApp.pin.createPin('2468');
+    await carerApp.childMode.startChildMode(child.id);
+
+    await sendAward(app, child);
+
+    expect(listAlertTitles(carerApp)).toEqual(['A new crate for Mia']);
 });

@@ -19,7 +19,7 @@ export interface PushContext {
     localNotifications: LocalNotifications;
     backgroundFetch: BackgroundFetch;
     postNotification(userIds: string[], payload: PushPayload): Promise<void>;
-    /** Resolves to the unacknowledged alerts of the signed-in user, and to none when signed out. */
+    /** Resolves to the unacknowledged alerts: none when signed out, and in child mode only those about that child. */
     fetchNotifications(): Promise<LocalNotification[]>;
     acknowledgeNotifications(ids: string[]): Promise<void>;
     /** Calls `listener` when the WebSocket connects or announces an alert. */

@@ -15,7 +15,13 @@ export function createNotificationRequests(
         },
         async fetchNotifications() {
             await startServices();
-            return sessions.currentSession?.api.sendRequest(client => client.GET('/notifications')) ?? [];
+            const session = sessions.currentSession;
+            if (!session) {
+                return [];
+            }
+            const notifications = await session.api.sendRequest(client => client.GET('/notifications'));
+            const {childModeChildId} = session.sessionStorage.record;
+            return notifications.filter(({childId}) => childModeChildId === null || childId === childModeChildId);
         },
         async acknowledgeNotifications(ids) {
             const {api} = sessions.getSession();

@@ -1,13 +1,20 @@
 import type {Schemas} from '../../entities/types';
 import {SessionEndedError} from '../errors';
 import {Mutex} from '../Mutex';
-import {CACHE_ROOT_PREFIX, getCachePrefix, getQueuePrefix, SESSION_KEY} from '../storage/storageKeys';
+import {CACHE_ROOT_PREFIX, getCachePrefix, getChildModeKey, getQueuePrefix, SESSION_KEY} from '../storage/storageKeys';
 import {StorageNamespace} from '../storage/StorageNamespace';
 import {EMPTY_USER_STATE} from '../store/appState';
-import {createSessionRecord, readSessionRecord, writeSessionRecord, type SessionRecord} from './SessionStorage';
+import {
+    createSessionRecord,
+    readChildModeRecord,
+    readSessionRecord,
+    writeChildModeRecord,
+    writeSessionRecord,
+    type SessionRecord,
+} from './SessionStorage';
 import {UserSession, type SessionDependencies} from './UserSession';
 
-/** `expired` and `renewed` keep the queue for the user's next session. */
+/** `expired` and `renewed` keep the queue for the user's next session. `expired` also keeps child mode. */
 type EndReason = 'signedOut' | 'accountDeleted' | 'expired' | 'renewed';
 
 /** Owns the current `UserSession`, and runs the transitions between sessions one at a time. */
@@ -49,13 +56,17 @@ export class SessionManager {
 
     /** Replaces the current session, if there is one. */
     beginSession(credentials: Schemas['SessionRead']): Promise<void> {
+        const {secureStorage} = this.dependencies.device;
+        const userId = credentials.user.id;
         return this.mutex.runExclusive(async () => {
             const session = this.currentSession;
             if (session) {
-                await this.closeSession(session, session.userId === credentials.user.id ? 'renewed' : 'signedOut');
+                await this.closeSession(session, session.userId === userId ? 'renewed' : 'signedOut');
             }
-            const record = createSessionRecord(credentials);
-            await writeSessionRecord(this.dependencies.device.secureStorage, record);
+            const childModeRecord = await readChildModeRecord(secureStorage, userId);
+            const record = {...createSessionRecord(credentials), ...childModeRecord};
+            await writeSessionRecord(secureStorage, record);
+            await secureStorage.removeItem(getChildModeKey(userId));
             await this.openSession(record);
         });
     }
@@ -125,6 +136,11 @@ export class SessionManager {
                 .createDetachedClient()
                 .sendRequest(client => client.POST('/auth/sign-out'))
                 .catch(reportError);
+        }
+        const {record} = session.sessionStorage;
+        if (reason === 'expired' && record.childModeChildId !== null) {
+            // A provider signs its remembered account in with one tap, which would bypass the PIN.
+            await writeChildModeRecord(device.secureStorage, record);
         }
         await device.secureStorage.removeItem(SESSION_KEY);
         if (reason === 'signedOut' || reason === 'accountDeleted') {

@@ -6,7 +6,7 @@ import type {SecureStorage} from '../device';
 import {SessionEndedError, StorageFullError} from '../errors';
 import {Mutex} from '../Mutex';
 import {parseJson} from '../parseJson';
-import {SESSION_KEY} from '../storage/storageKeys';
+import {getChildModeKey, SESSION_KEY} from '../storage/storageKeys';
 
 const sessionRecordSchema = v.object({
     sessionToken: v.string(),
@@ -27,7 +27,10 @@ const sessionRecordSchema = v.object({
     redemptionAttempts: v.record(v.string(), v.object({id: v.string(), attemptedAt: v.number()})),
 });
 
+const childModeSchema = v.pick(sessionRecordSchema, ['childModeChildId', 'pinHash', 'pinLockout']);
+
 export type SessionRecord = v.InferOutput<typeof sessionRecordSchema>;
+type ChildModeRecord = v.InferOutput<typeof childModeSchema>;
 
 export function createSessionRecord({sessionToken, user}: Schemas['SessionRead']): SessionRecord {
     return {sessionToken, user, childModeChildId: null, pinHash: null, pinLockout: NO_LOCKOUT, redemptionAttempts: {}};
@@ -43,6 +46,19 @@ export async function writeSessionRecord(secureStorage: SecureStorage, record: S
     } catch (error) {
         throw new StorageFullError(error);
     }
+}
+
+/** Returns the child mode that was active when the last session of `userId` expired. */
+export async function readChildModeRecord(
+    secureStorage: SecureStorage,
+    userId: string,
+): Promise<ChildModeRecord | null> {
+    return parseJson(await secureStorage.getItem(getChildModeKey(userId)), childModeSchema);
+}
+
+export function writeChildModeRecord(secureStorage: SecureStorage, record: SessionRecord): Promise<void> {
+    const {user, childModeChildId, pinHash, pinLockout} = record;
+    return secureStorage.setItem(getChildModeKey(user.id), JSON.stringify({childModeChildId, pinHash, pinLockout}));
 }
 
 /** The keychain item of one session. The token and child mode share it, so neither can be restored without the other. */

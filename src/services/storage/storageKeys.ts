@@ -11,3 +11,7 @@ export function getCachePrefix(userId: string): string {
 export function getQueuePrefix(userId: string): string {
     return `queue/v1/${userId}/`;
 }
+
+export function getChildModeKey(userId: string): string {
+    return `childMode.v1.${userId}`;
+}
