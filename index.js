@@ -1,5 +1,5 @@
 import 'react-native-get-random-values';
-import {getApiUrl} from './src/native/config';
+import {requireSetting} from './src/native/config';
 import {startCrashReporting} from './src/native/crashReporter';
 import {createNativeDevice} from './src/native/createNativeDevice';
 import {createNativeNavigator} from './src/native/navigation/createNativeNavigator';
@@ -9,7 +9,7 @@ import {startApp} from './src/startApp';
 startCrashReporting();
 
 startApp({
-    apiUrl: getApiUrl(),
+    apiUrl: requireSetting('API_URL'),
     device: createNativeDevice(),
     navigator: createNativeNavigator(),
     fetch,

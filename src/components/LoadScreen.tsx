@@ -1,10 +1,11 @@
+import type {ReactNode} from 'react';
 import {LoadState} from './LoadState';
 import {ScrollScreen} from './Screen';
 
 /** Replaces a whole screen until its data is known, from the cache or from the first pull. */
-export function LoadScreen() {
+export function LoadScreen({footer}: {footer?: ReactNode}) {
     return (
-        <ScrollScreen>
+        <ScrollScreen footer={footer}>
             <LoadState />
         </ScrollScreen>
     );

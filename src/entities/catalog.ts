@@ -3,7 +3,6 @@ import type {Badge, BuiltInCatalog, CustomBadge, Food} from './types';
 /** The built-in catalogue joined with the custom badges and foods of every visible family. Nothing is filtered out. */
 export interface CatalogIndex extends BuiltInCatalog {
     customBadges: CustomBadge[];
-    customFoods: Food[];
     badgesById: ReadonlyMap<string, Badge>;
     foodsById: ReadonlyMap<string, Food>;
 }
@@ -20,7 +19,6 @@ export function buildCatalogIndex(
         badges,
         foods,
         customBadges,
-        customFoods,
         badgesById: new Map(badges.map(badge => [badge.id, badge])),
         foodsById: new Map(foods.map(food => [food.id, food])),
     };

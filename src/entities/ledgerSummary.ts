@@ -2,7 +2,6 @@ import type {CatalogIndex} from './catalog';
 import type {Award, Currency, Rarity} from './types';
 
 export interface EarnedBadge {
-    badgeId: string;
     count: number;
     bestRarity: Rarity;
 }
@@ -16,7 +15,7 @@ export interface LedgerSummary {
     /** Each awarded badge once, most recent first. Includes sealed crates, so it is for adults' screens only. */
     recentBadgeIds: string[];
     /** Tries by food id, sealed crates included. Its size is the number of foods tried. */
-    tryCounts: ReadonlyMap<string, number>;
+    exposureCounts: ReadonlyMap<string, number>;
     /** The amount that an adult last chose in the current currency. */
     lastBaseAmount: number | null;
 }
@@ -63,29 +62,33 @@ function tallyAwards(awards: Award[]): LedgerTally {
     return {sealedAwards: sealedAwards.reverse(), earnedBadges, badgeTallies};
 }
 
-function countTries(badgeTallies: Map<string, BadgeTally>, catalog: CatalogIndex): Map<string, number> {
-    const tryCounts = new Map<string, number>();
+function countExposures(badgeTallies: Map<string, BadgeTally>, catalog: CatalogIndex): Map<string, number> {
+    const exposureCounts = new Map<string, number>();
     badgeTallies.forEach(({earned, sealedCount}, badgeId) => {
         const foodId = catalog.badgesById.get(badgeId)?.foodId;
         if (foodId) {
-            tryCounts.set(foodId, (tryCounts.get(foodId) ?? 0) + earned.count + sealedCount);
+            exposureCounts.set(foodId, (exposureCounts.get(foodId) ?? 0) + earned.count + sealedCount);
         }
     });
-    return tryCounts;
+    return exposureCounts;
+}
+
+/** Only the server's quest crates have no amount. */
+export function isQuestAward(award: Award): boolean {
+    return award.baseAmount === 0;
 }
 
 /** `awards` are newest first. */
 export function summarizeLedger(awards: Award[], currency: Currency, catalog: CatalogIndex): LedgerSummary {
     const {sealedAwards, earnedBadges, badgeTallies} = tallyAwards(awards);
-    // A quest crate has a base amount of 0.
     const lastManualAward = awards.find(
-        award => award.state !== 'voided' && award.baseAmount > 0 && award.currency === currency,
+        award => award.state !== 'voided' && !isQuestAward(award) && award.currency === currency,
     );
     return {
         sealedAwards,
         earnedBadges,
         recentBadgeIds: [...badgeTallies.keys()],
-        tryCounts: countTries(badgeTallies, catalog),
+        exposureCounts: countExposures(badgeTallies, catalog),
         lastBaseAmount: lastManualAward?.baseAmount ?? null,
     };
 }

@@ -1,3 +1,4 @@
+import {isQuestAward} from './ledgerSummary';
 import type {Award, Child, Membership, Redemption} from './types';
 
 /** Covers editing the child, food settings and rewards, redeeming, refunding and inviting. */
@@ -19,7 +20,7 @@ export function canRevokeMembership(child: Child, membership: Membership): boole
 
 /** True when "Undo" is shown to `userId`. `getLedgerRefusal` says whether it would succeed. */
 export function canVoidAward(child: Child, award: Award, userId: string): boolean {
-    return award.state !== 'voided' && (canManageChild(child) || award.awardedBy === userId);
+    return award.state !== 'voided' && !isQuestAward(award) && (canManageChild(child) || award.awardedBy === userId);
 }
 
 /** True when "Refund" is shown. `getLedgerRefusal` says whether it would succeed. */

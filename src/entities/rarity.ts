@@ -1,6 +1,7 @@
 import type {Rarity} from './types';
 
 export const RARITY_MULTIPLIERS: Record<Rarity, number> = {common: 1, rare: 2, superRare: 3};
+export const RARITY_LABELS: Record<Rarity, string> = {common: 'Common', rare: 'Rare', superRare: 'Super rare'};
 
 const SUPER_RARE_THRESHOLD = 3;
 const RARE_THRESHOLD = 15;

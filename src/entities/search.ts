@@ -54,20 +54,30 @@ function findPhraseMatches<Entry extends {term: string}>(entries: Entry[], patte
         .sort((first, second) => second.term.length - first.term.length);
 }
 
-/** Indexes `items` by their terms, of which the first is the name. Build it once for a list, not on each keystroke. */
-export function createSearch<T>(items: T[], getTerms: (item: T) => string[]): Search<T> {
-    const entries = moveToFront(
+interface IndexEntry<T> {
+    item: T;
+    term: string;
+}
+
+function buildIndex<T>(items: T[], getTerms: (item: T) => string[]): IndexEntry<T>[] {
+    return moveToFront(
         items.flatMap(item =>
             getTerms(item).map((term, index) => ({item, term: normalizeTerm(term), isName: index === 0})),
         ),
         entry => entry.isName,
     );
+}
+
+/** Searches `items` by their terms, of which the first is the name. The index is built once, at the first query. */
+export function createSearch<T>(items: T[], getTerms: (item: T) => string[]): Search<T> {
+    let entries: IndexEntry<T>[] | undefined;
 
     return query => {
         const pattern = normalizeTerm(query);
         if (pattern === '') {
             return items;
         }
+        entries ??= buildIndex(items, getTerms);
         // Fuse scores "pea" alike in "pea", "pear" and "chickpea", so literal matches are ranked here.
         const literalMatches = entries.filter(({term}) => term.includes(pattern));
         const matches =

@@ -19,6 +19,6 @@ export function useLedgerSummary(childId: string): LedgerSummary {
 
 /** Returns, for example, "18 foods tried", and an empty string until the history is known. */
 export function useFoodsTriedCaption(childId: string): string {
-    const {tryCounts} = useLedgerSummary(childId);
-    return useHistory(childId).isLoaded ? describeFoodsTried(tryCounts.size) : '';
+    const {exposureCounts} = useLedgerSummary(childId);
+    return useHistory(childId).isLoaded ? describeFoodsTried(exposureCounts.size) : '';
 }

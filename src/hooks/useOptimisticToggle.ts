@@ -12,7 +12,7 @@ export function useOptimisticToggle(
     async function setValue(value: boolean) {
         setPendingValue(value);
         await runWithToast(() => saveValue(value));
-        setPendingValue(undefined);
+        setPendingValue(current => (current === value ? undefined : current));
     }
 
     return [pendingValue ?? savedValue, setValue];

@@ -3,14 +3,14 @@ import NativeBackgroundFetch from 'react-native-background-fetch';
 
 import type {BackgroundFetch} from '../services/device';
 import {crashReporter} from './crashReporter';
-import {hasErrorCode} from './hasErrorCode';
+import {hasNativeErrorCode} from './hasNativeErrorCode';
 
 // The shortest interval that either system allows.
 const FETCH_INTERVAL_MINUTES = 15;
 
 function handleConfigurationError(error: unknown): void {
     // iOS rejects with this code when the user has switched off Background App Refresh, which is not a fault.
-    if (!hasErrorCode(error, 'configure')) {
+    if (!hasNativeErrorCode(error, 'configure')) {
         crashReporter.reportError(error);
     }
 }

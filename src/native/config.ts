@@ -22,8 +22,3 @@ export function requireSetting(name: SettingName): string {
     }
     return value;
 }
-
-/** Returns the server's address without a trailing slash. */
-export function getApiUrl(): string {
-    return requireSetting('API_URL').replace(/\/+$/, '');
-}

@@ -3,7 +3,7 @@ import {launchCamera, launchImageLibrary, type OptionsCommon} from 'react-native
 
 import type {ImagePicker, ImagePickerResult} from '../services/device';
 import {camera} from './camera';
-import {hasErrorCode} from './hasErrorCode';
+import {hasNativeErrorCode} from './hasNativeErrorCode';
 
 const CROPPED_SIZE_PX = 1024;
 const PICKER_OPTIONS: OptionsCommon = {
@@ -27,11 +27,11 @@ async function cropToSquare(sourceUri: string): Promise<ImagePickerResult> {
         const uri = path.startsWith('file://') ? path : `file://${path}`;
         return {status: 'picked', image: {uri, formValue: {uri, name: 'badge.jpg', type: mime}}};
     } catch (error) {
-        if (hasErrorCode(error, 'E_PICKER_CANCELLED')) {
+        if (hasNativeErrorCode(error, 'E_PICKER_CANCELLED')) {
             return {status: 'canceled'};
         }
         // Up to Android 10, the cropper requests the storage permission.
-        if (hasErrorCode(error, 'E_NO_LIBRARY_PERMISSION')) {
+        if (hasNativeErrorCode(error, 'E_NO_LIBRARY_PERMISSION')) {
             return {status: 'permissionDenied'};
         }
         throw error;

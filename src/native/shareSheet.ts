@@ -6,8 +6,6 @@ import type {ShareSheet} from '../services/device';
 // Hermes provides this global, and React Native's types omit it.
 declare function btoa(binaryText: string): string;
 
-const RESERVED_FILENAME_CHARACTERS = /[/\\:*?"<>|]/g;
-
 function encodeBase64(text: string): string {
     return btoa(Array.from(utf8ToBytes(text), byte => String.fromCharCode(byte)).join(''));
 }
@@ -20,7 +18,7 @@ export const shareSheet: ShareSheet = {
         await Share.open({
             // With the singular `url` and `filename`, Android appends a second extension and iOS does not.
             urls: [`data:${mimeType};base64,${encodeBase64(content)}`],
-            filenames: [filename.replace(RESERVED_FILENAME_CHARACTERS, '-')],
+            filenames: [filename],
             type: mimeType,
             // The library's Android file provider serves the internal cache directory, not the external one.
             useInternalStorage: true,

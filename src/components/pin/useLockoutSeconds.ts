@@ -1,11 +1,12 @@
 import {useEffect, useReducer} from 'react';
+import {getRemainingLockoutSeconds} from '../../entities/pinLockout';
 import {useAppState} from '../../hooks/useApp';
 
 /** Counts down the seconds left of a PIN lockout. Returns 0 when there is none. */
 export function useLockoutSeconds(): number {
-    const lockedUntil = useAppState(state => state.pinLockedUntil) ?? 0;
+    const lockedUntil = useAppState(state => state.pinLockedUntil);
     const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
-    const secondsLeft = Math.max(0, Math.ceil((lockedUntil - Date.now()) / 1000));
+    const secondsLeft = getRemainingLockoutSeconds(lockedUntil, Date.now());
     const isLocked = secondsLeft > 0;
 
     useEffect(() => {

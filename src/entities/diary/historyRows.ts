@@ -26,8 +26,8 @@ function buildEntryRow(entry: Entry): HistoryRow {
 /** Searches by food, badge name, note and reward title. */
 export function createHistorySearch({awards, redemptions}: History, catalog: CatalogIndex): Search<Entry> {
     const entries: Entry[] = [...awards, ...redemptions];
-    // Both are built at the first query, so that opening a long history does not wait for them.
-    let searchBadges: ReturnType<typeof createBadgeSearch> | undefined;
+    const searchBadges = createBadgeSearch(catalog.badges, catalog);
+    // Normalized at the first query, so that opening a long history does not wait for it.
     let texts: string[] | undefined;
 
     return query => {
@@ -35,7 +35,6 @@ export function createHistorySearch({awards, redemptions}: History, catalog: Cat
         if (pattern === '') {
             return entries;
         }
-        searchBadges ??= createBadgeSearch(catalog.badges, catalog);
         texts ??= entries
             .map(entry => (isAward(entry) ? entry.note : entry.title))
             .map(text => (text ? normalizeText(text) : ''));

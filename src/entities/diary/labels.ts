@@ -1,4 +1,4 @@
-import type {ExposureLevel, Rarity, Rating} from '../types';
+import type {ExposureLevel, Rating} from '../types';
 
 export const EXPOSURE_LABELS: Record<ExposureLevel, string> = {
     looked: 'Looked',
@@ -9,8 +9,6 @@ export const EXPOSURE_LABELS: Record<ExposureLevel, string> = {
 };
 
 export const RATING_LABELS: Record<Rating, string> = {liked: 'Liked it', neutral: 'It was OK', disliked: 'Not yet'};
-
-export const RARITY_LABELS: Record<Rarity, string> = {common: 'Common', rare: 'Rare', superRare: 'Super rare'};
 
 export const EXPOSURE_LEVELS = Object.keys(EXPOSURE_LABELS) as ExposureLevel[];
 export const RATINGS = Object.keys(RATING_LABELS) as Rating[];

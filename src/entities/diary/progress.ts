@@ -37,8 +37,8 @@ function getPeriodStart(period: Period, exposures: Award[], today: string): stri
 }
 
 function countByWeek(exposures: Award[], periodStart: string, today: string): Week[] {
-    // A member in another time zone can already be on the next day.
-    const newestDate = exposures[0] && exposures[0].tastingDate > today ? exposures[0].tastingDate : today;
+    // A member in another time zone can already be on the next day. Later dates, from a wrong clock, join the newest week.
+    const newestDate = exposures[0] && exposures[0].tastingDate > today ? addDays(today, 1) : today;
     const weekCount = Math.floor(countDaysBetween(periodStart, newestDate) / DAYS_PER_WEEK) + 1;
     const weeks: Week[] = [];
     let startIndex = 0;

@@ -4,7 +4,7 @@ import {v4 as createUuid} from 'uuid';
 
 import type {ProviderCredential} from '../../services/device';
 import {requireSetting} from '../config';
-import {hasErrorCode} from '../hasErrorCode';
+import {hasNativeErrorCode} from '../hasNativeErrorCode';
 
 interface AppleResponse {
     identityToken?: string | null;
@@ -37,7 +37,7 @@ async function runWebFlow(nonce: string): Promise<AppleResponse> {
 /** The library puts the constant in the error's `code` on iOS and in its `message` on Android. */
 function isCancellation(error: unknown): boolean {
     return Platform.OS === 'ios'
-        ? hasErrorCode(error, appleAuth.Error.CANCELED)
+        ? hasNativeErrorCode(error, appleAuth.Error.CANCELED)
         : error instanceof Error && error.message === appleAuthAndroid.Error.SIGNIN_CANCELLED;
 }
 

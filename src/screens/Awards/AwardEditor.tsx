@@ -4,7 +4,7 @@ import {Amount} from '../../components/Amount';
 import {FactCard} from '../../components/badges/FactCard';
 import {Notice} from '../../components/Notice';
 import {ScrollScreen} from '../../components/Screen';
-import {RARITY_LABELS} from '../../entities/diary/labels';
+import {RARITY_LABELS} from '../../entities/rarity';
 import type {AwardDetails} from '../../entities/operations';
 import type {Award, Badge} from '../../entities/types';
 import {joinCaption} from '../../entities/wording';
@@ -54,7 +54,7 @@ export function AwardEditor({award, badge}: {award: Award; badge: Badge}) {
             />
             {isOpened && <FactCard fact={award.triviaShown} />}
             <FoodTimelineLink childId={child.id} foodId={badge.foodId} />
-            {badge.kind !== 'quest' && <UndoAwardButton award={award} child={child} />}
+            <UndoAwardButton award={award} child={child} />
         </ScrollScreen>
     );
 }

@@ -37,7 +37,7 @@ export function PackForm({childId, badge, siblingIds: initialSiblingIds = [], on
     const catalog = useCatalog();
     const now = useNow();
     const today = getCalendarDate(now);
-    const {lastBaseAmount, tryCounts} = useLedgerSummary(childId);
+    const {lastBaseAmount, exposureCounts} = useLedgerSummary(childId);
     // The amount keeps its currency, because a co-parent can switch the child's while this form is open.
     const [choice, setChoice] = useState({
         amount: lastBaseAmount ?? FIRST_AMOUNTS[child.currency],
@@ -76,7 +76,7 @@ export function PackForm({childId, badge, siblingIds: initialSiblingIds = [], on
         );
     }
 
-    const tryNumber = badge.foodId === null ? '' : ` · try number ${(tryCounts.get(badge.foodId) ?? 0) + 1}`;
+    const exposureCaption = badge.foodId === null ? '' : ` · try number ${(exposureCounts.get(badge.foodId) ?? 0) + 1}`;
     const footer = (
         <>
             {onAddAnother && <TextButton label="Seal and add another" onPress={() => submitForm(true)} />}
@@ -86,7 +86,7 @@ export function PackForm({childId, badge, siblingIds: initialSiblingIds = [], on
 
     return (
         <ScrollScreen footer={footer}>
-            <AwardHeading badge={badge} caption={`For ${child.name}${tryNumber}`} />
+            <AwardHeading badge={badge} caption={`For ${child.name}${exposureCaption}`} />
             <View style={layout.tightStack}>
                 <AwardWarnings
                     recipients={[child, ...siblings]}

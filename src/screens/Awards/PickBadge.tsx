@@ -22,7 +22,7 @@ export function PickBadge({childId}: ChildProps) {
     const child = useChild(childId);
     const catalog = useCatalog();
     const now = useNow();
-    const {recentBadgeIds, tryCounts} = useLedgerSummary(childId);
+    const {recentBadgeIds, exposureCounts} = useLedgerSummary(childId);
     // "Seal and add another" returns here, and the siblings carry over to the next food of the meal.
     const [meal, setMeal] = useState({sealedCount: 0, siblingIds: [] as string[]});
     const [query, setQuery] = useState('');
@@ -57,7 +57,7 @@ export function PickBadge({childId}: ChildProps) {
             return {imageName: 'pin'};
         }
         // Most foods are untried, so outside a search the tag would cover the grid.
-        const isNew = bestMatch && foodId !== null && !tryCounts.has(foodId);
+        const isNew = bestMatch && foodId !== null && !exposureCounts.has(foodId);
         return isNew ? {label: 'New', color: 'primary'} : undefined;
     }
 

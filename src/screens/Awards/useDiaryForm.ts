@@ -15,6 +15,5 @@ const diarySchema = v.object({
 export type DiaryValues = v.InferOutput<typeof diarySchema>;
 
 export function useDiaryForm({note, exposureLevel, rating, tastingDate}: AwardDetails): UseFormReturn<DiaryValues> {
-    const form = useGuardedForm(diarySchema, {note: note ?? '', exposureLevel, rating, tastingDate});
-    return form;
+    return useGuardedForm(diarySchema, {note: note ?? '', exposureLevel, rating, tastingDate});
 }

@@ -10,7 +10,7 @@ import {Card} from '../../components/Card';
 import {FieldError} from '../../components/FieldError';
 import {PermissionNotice} from '../../components/PermissionNotice';
 import {Text} from '../../components/Text';
-import {RARITY_LABELS} from '../../entities/diary/labels';
+import {RARITY_LABELS} from '../../entities/rarity';
 import type {Rarity} from '../../entities/types';
 import {useAction} from '../../hooks/useAction';
 import {useServices} from '../../hooks/useApp';

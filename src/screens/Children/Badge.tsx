@@ -5,7 +5,7 @@ import {Intro} from '../../components/Intro';
 import {ScrollScreen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {getBadgeFood} from '../../entities/catalog';
-import {RARITY_LABELS} from '../../entities/diary/labels';
+import {RARITY_LABELS} from '../../entities/rarity';
 import {isBadgeAwardable, isBadgeExcluded} from '../../entities/visibility';
 import {formatCount, joinCaption} from '../../entities/wording';
 import {useCatalog, useIsChildMode} from '../../hooks/useApp';

@@ -5,7 +5,7 @@ import {BadgeTile, TARGET_TAG} from '../../components/badges/BadgeTile';
 import {CountedProgress} from '../../components/CountedProgress';
 import type {TagContent} from '../../components/Tag';
 import {groupBadges} from '../../entities/badgeSections';
-import {RARITY_LABELS} from '../../entities/diary/labels';
+import {RARITY_LABELS} from '../../entities/rarity';
 import type {Badge} from '../../entities/types';
 import {listGridBadges} from '../../entities/visibility';
 import {formatCount} from '../../entities/wording';
@@ -14,13 +14,13 @@ import {useLedgerSummary} from '../../hooks/useChild';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import {layout} from '../../styles/layout';
-import type {SectionProps} from './SectionProps';
+import type {ChildListProps} from '../../components/ChildListProps';
 
 /** More gray badges than this would bury the next section's earned ones. */
 const UNEARNED_PREVIEW_COUNT = 4;
 
 /** Earned badges lead each section in color, then the target; the rest are gray. */
-export function BadgeCollection({child, header}: SectionProps) {
+export function BadgeCollection({child, header}: ChildListProps) {
     const {openScreen} = useNavigation();
     const catalog = useCatalog();
     const summary = useLedgerSummary(child.id);

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {pickChanges} from '../../entities/changes';
 import {convertAmount, formatAmount, POINTS_PER_STAR} from '../../entities/currency';
-import {rebaseExclusions} from '../../entities/exclusions';
 import {getCurrencySwitchBlock} from '../../entities/permissions';
 import type {Award, Child, Currency} from '../../entities/types';
 import {useServices} from '../../hooks/useApp';
@@ -43,15 +42,13 @@ export function EditChild({childId}: ChildProps) {
     const [initialChild] = useState(child);
     const {name, birthYear, currency, avatarColor, excludedAllergens} = initialChild;
 
-    async function saveChild(values: ChildFormValues) {
+    async function saveChild({excludedAllergens: allergens, ...values}: ChildFormValues) {
         const isSwitch = values.currency !== currency;
         if (isSwitch && !(await device.dialogs.confirmAction(buildSwitchConfirmation(child, values.currency)))) {
             return;
         }
-        await children.updateChild(childId, {
-            ...pickChanges(initialChild, values),
-            excludedAllergens: rebaseExclusions(initialChild, {...initialChild, ...values}, child).excludedAllergens,
-        });
+        await children.updateExclusions(childId, initialChild, {...initialChild, excludedAllergens: allergens});
+        await children.updateChild(childId, pickChanges(initialChild, values));
         await closeModal();
     }
 

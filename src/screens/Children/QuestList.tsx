@@ -7,14 +7,14 @@ import {useAppState} from '../../hooks/useApp';
 import {selectQuestProgress} from '../../services/store/selectors';
 import {layout} from '../../styles/layout';
 import {QuestCard} from './QuestCard';
-import type {SectionProps} from './SectionProps';
+import type {ChildListProps} from '../../components/ChildListProps';
 
 /** Nearly finished quests come first, and finished ones last. */
 function getPriority({quest, earnedBadgeIds, isComplete}: QuestProgress): number {
     return isComplete ? -1 : earnedBadgeIds.length / quest.badgeIds.length;
 }
 
-export function QuestList({child, header}: SectionProps) {
+export function QuestList({child, header}: ChildListProps) {
     const quests = useAppState(state => selectQuestProgress(state, child.id));
     const sortedQuests = useMemo(
         () => [...quests].sort((first, second) => getPriority(second) - getPriority(first)),

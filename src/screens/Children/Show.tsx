@@ -43,10 +43,10 @@ export function ShowChild({childId}: ChildProps) {
         );
     }
 
-    const SectionList = SECTION_LISTS[section];
+    const SectionContent = SECTION_LISTS[section];
     return (
         <Screen footer={<Button label={`Hand to ${child.name}`} icon={Lock} onPress={() => handToChild(false)} />}>
-            <SectionList
+            <SectionContent
                 child={child}
                 header={
                     <>

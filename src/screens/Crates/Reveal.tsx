@@ -13,7 +13,7 @@ import {useIsShortScreen} from '../../hooks/useScreenSize';
 import {layout} from '../../styles/layout';
 import {brandColors, radius, spacing} from '../../styles/tokens';
 import {CountingAmount} from './CountingAmount';
-import {getFrameLook} from './frameLook';
+import {getFrameAppearance} from './frameAppearance';
 import {Glow} from './Glow';
 import {QuestUpdates} from './QuestUpdates';
 import {SlideIn} from './SlideIn';
@@ -35,7 +35,7 @@ export function Reveal({award, badge, timeline, isSkipped}: Props) {
     const catalog = useCatalog();
     const {awards} = useHistory(award.childId);
     const milestone = useMemo(() => findMilestone(award, awards, catalog), [award, awards, catalog]);
-    const look = getFrameLook(award, badge);
+    const appearance = getFrameAppearance(award, badge);
     useAnnouncement(badge.name);
 
     const medalStyle = useAnimatedStyle(() => {
@@ -53,14 +53,14 @@ export function Reveal({award, badge, timeline, isSkipped}: Props) {
     return (
         <Animated.ScrollView entering={FADE_IN} contentContainerStyle={styles.content}>
             <SlideIn timeline={timeline} startMs={COUNT_START_MS} style={styles.frameLabelRow}>
-                <View style={[styles.frameLabel, {backgroundColor: look.color}]}>
+                <View style={[styles.frameLabel, {backgroundColor: appearance.color}]}>
                     <Text variant="subheading" tone="ink" testID="rarity">
-                        {look.label}
+                        {appearance.label}
                     </Text>
                 </View>
             </SlideIn>
             <Animated.View style={[layout.centered, styles.medal, medalStyle]}>
-                <Glow color={look.color} diameter={medalSize * look.glowScale} />
+                <Glow color={appearance.color} diameter={medalSize * appearance.glowScale} />
                 <BadgeMedal badge={badge} size={medalSize} rarity={award.rarity} />
             </Animated.View>
             <SlideIn timeline={timeline} startMs={COUNT_START_MS - 150} style={layout.centered}>

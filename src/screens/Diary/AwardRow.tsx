@@ -7,6 +7,7 @@ import {Crate} from '../../components/Crate';
 import {Text} from '../../components/Text';
 import {getBadgeLabel} from '../../entities/badgeSections';
 import {EXPOSURE_LABELS, RATING_LABELS} from '../../entities/diary/labels';
+import {isQuestAward} from '../../entities/ledgerSummary';
 import type {Award} from '../../entities/types';
 import {joinCaption} from '../../entities/wording';
 import {useAppState, useCatalog} from '../../hooks/useApp';
@@ -37,7 +38,7 @@ export function AwardRow({award}: {award: Award}) {
     const authorName = useAppState(state => selectAuthorName(state, award));
     const isPending = useAppState(state => state.pendingAwardIds.has(award.id));
     const isOpened = award.state === 'opened';
-    // A child may be looking at the list, so a sealed crate keeps its badge to itself.
+    // The history is for adults, but a child beside them would recognize the picture of a sealed crate's badge.
     const badge = award.state === 'sealed' ? undefined : catalog.badgesById.get(award.badgeId);
 
     return (
@@ -54,7 +55,7 @@ export function AwardRow({award}: {award: Award}) {
                 award.state === 'voided' && 'Undone',
                 award.exposureLevel && EXPOSURE_LABELS[award.exposureLevel],
                 award.rating && RATING_LABELS[award.rating],
-                award.baseAmount === 0 ? 'Quest complete' : authorName,
+                isQuestAward(award) ? 'Quest complete' : authorName,
             ])}
             trailing={
                 isOpened && award.amount > 0 && <Amount amount={award.amount} currency={award.currency} sign="+" />

@@ -21,7 +21,7 @@ import {ItemUnavailable} from '../Errors/ItemUnavailable';
 import {describeExposures} from './describeExposures';
 import {FoodMedal} from './FoodMedal';
 import {TimelineEntry} from './TimelineEntry';
-import {TryMeter} from './TryMeter';
+import {ExposureMeter} from './ExposureMeter';
 import {useAwardShortcut} from './useAwardShortcut';
 
 /** Every try of one food, so that an adult can see which preparation worked. */
@@ -49,7 +49,7 @@ export function FoodTimeline({childId, foodId}: RouteProps['Diary/Food']) {
                     <Text variant="title" role="heading">
                         {food.name}
                     </Text>
-                    <TryMeter exposures={exposures} />
+                    <ExposureMeter exposures={exposures} />
                     <Text variant="caption" tone="secondary">
                         {describeExposures(exposures, today)}
                     </Text>
@@ -77,7 +77,7 @@ export function FoodTimeline({childId, foodId}: RouteProps['Diary/Food']) {
                 data={exposures}
                 keyExtractor={exposure => exposure.id}
                 renderItem={({item, index}) => (
-                    <TimelineEntry exposure={item} tryNumber={exposures.length - index} today={today} />
+                    <TimelineEntry exposure={item} exposureNumber={exposures.length - index} today={today} />
                 )}
                 ListHeaderComponent={header}
                 ListEmptyComponent={

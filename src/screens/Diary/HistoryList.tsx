@@ -13,11 +13,11 @@ import {useNavigation} from '../../hooks/useNavigation';
 import {useToday} from '../../hooks/useNow';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/tokens';
-import type {SectionProps} from '../Children/SectionProps';
+import type {ChildListProps} from '../../components/ChildListProps';
 import {AwardRow} from './AwardRow';
 import {RedemptionRow} from './RedemptionRow';
 
-export function HistoryList({child, header}: SectionProps) {
+export function HistoryList({child, header}: ChildListProps) {
     const {openScreen} = useNavigation();
     const history = useHistory(child.id);
     const catalog = useCatalog();

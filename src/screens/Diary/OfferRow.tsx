@@ -14,7 +14,7 @@ import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/tokens';
 import {describeExposures} from './describeExposures';
 import {FoodMedal} from './FoodMedal';
-import {TryMeter} from './TryMeter';
+import {ExposureMeter} from './ExposureMeter';
 import {useAwardShortcut} from './useAwardShortcut';
 
 export function OfferRow({record, child, today}: {record: FoodRecord; child: Child; today: string}) {
@@ -40,7 +40,7 @@ export function OfferRow({record, child, today}: {record: FoodRecord; child: Chi
                         {isPinned && <Artwork name="pin" size={20} />}
                         {rating && <Artwork name={`rating-${rating}`} size={24} />}
                     </View>
-                    <TryMeter exposures={exposures} />
+                    <ExposureMeter exposures={exposures} />
                     <Text variant="caption" tone="secondary">
                         {caption}
                     </Text>

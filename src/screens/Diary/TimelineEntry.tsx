@@ -14,7 +14,15 @@ import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/tokens';
 import {EntryCard} from './EntryCard';
 
-export function TimelineEntry({exposure, tryNumber, today}: {exposure: Award; tryNumber: number; today: string}) {
+export function TimelineEntry({
+    exposure,
+    exposureNumber,
+    today,
+}: {
+    exposure: Award;
+    exposureNumber: number;
+    today: string;
+}) {
     const {id, childId, exposureLevel, rating, note, tastingDate} = exposure;
     const styles = useStyles();
     const {openScreen} = useNavigation();
@@ -24,7 +32,7 @@ export function TimelineEntry({exposure, tryNumber, today}: {exposure: Award; tr
         <View style={layout.equalRow}>
             <View style={[layout.centered, styles.axis]}>
                 <View style={styles.line} />
-                <Tag label={String(tryNumber)} color="primary" />
+                <Tag label={String(exposureNumber)} color="primary" />
             </View>
             <View style={styles.entry}>
                 <EntryCard

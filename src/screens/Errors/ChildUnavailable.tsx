@@ -9,9 +9,10 @@ export function ChildUnavailable() {
     const hasLoaded = useAppState(state => state.sync.hasLoaded);
     const router = useRouter();
     const isChildMode = useIsChildMode();
+    const leaveButton = <Button label="Ask a grown-up" onPress={() => router.showModal('ChildMode/Leave', {})} />;
 
     if (!hasLoaded) {
-        return <LoadScreen />;
+        return <LoadScreen footer={isChildMode && leaveButton} />;
     }
     return (
         <ScrollScreen>
@@ -19,11 +20,7 @@ export function ChildUnavailable() {
                 picture="compass"
                 title="This explorer has moved on"
                 message="Their profile was removed, or isn't shared with this account any more.">
-                {isChildMode ? (
-                    <Button label="Ask a grown-up" onPress={() => router.showModal('ChildMode/Leave', {})} />
-                ) : (
-                    <Button label="Back to Family" onPress={() => router.showRoot()} />
-                )}
+                {isChildMode ? leaveButton : <Button label="Back to Family" onPress={() => router.showRoot()} />}
             </EmptyState>
         </ScrollScreen>
     );

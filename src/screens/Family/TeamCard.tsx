@@ -14,9 +14,9 @@ export function TeamCard({rankedSiblings}: {rankedSiblings: Child[]}) {
     const summaries = useAppState(
         useShallow(state => rankedSiblings.map(child => selectLedgerSummary(state, child.id))),
     );
-    const teamFoodCount = new Set(summaries.flatMap(summary => [...summary.tryCounts.keys()])).size;
+    const teamFoodCount = new Set(summaries.flatMap(summary => [...summary.exposureCounts.keys()])).size;
     const lastName = rankedSiblings.at(-1)?.name;
-    const lastFoodCount = summaries.at(-1)?.tryCounts.size ?? 0;
+    const lastFoodCount = summaries.at(-1)?.exposureCounts.size ?? 0;
 
     return (
         <Card style={layout.row}>

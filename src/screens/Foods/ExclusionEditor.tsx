@@ -4,7 +4,7 @@ import {AllergenGrid} from '../../components/AllergenGrid';
 import {ScrollScreen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
-import {areExclusionsEqual, rebaseExclusions} from '../../entities/exclusions';
+import {areExclusionsEqual} from '../../entities/exclusions';
 import type {Child, Exclusions, HiddenItems} from '../../entities/types';
 import {formatCount} from '../../entities/wording';
 import {useAction} from '../../hooks/useAction';
@@ -29,7 +29,7 @@ export function ExclusionEditor({child}: {child: Child}) {
     useDiscardGuard(!areExclusionsEqual(initialExclusions, draft));
 
     const save = useAction(async () => {
-        await children.updateChild(child.id, rebaseExclusions(initialExclusions, draft, child));
+        await children.updateExclusions(child.id, initialExclusions, draft);
         await closeScreen();
     });
 

@@ -16,7 +16,6 @@ export function ExclusionSummary({child}: {child: Child}) {
 
     return (
         <ScrollScreen>
-            {' '}
             <AllergenBanner child={child} />
             <Notice message={`Only ${child.name}’s parents can change this. Always check labels.`} />
             {hiddenFoods.length === 0 ? (

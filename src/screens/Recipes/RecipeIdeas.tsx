@@ -10,7 +10,7 @@ import {listVisibleRecipes} from '../../entities/visibility';
 import {formatCount} from '../../entities/wording';
 import {useCatalog, useIsChildMode} from '../../hooks/useApp';
 import {layout} from '../../styles/layout';
-import type {SectionProps} from '../Children/SectionProps';
+import type {ChildListProps} from '../../components/ChildListProps';
 import {RecipeCard} from './RecipeCard';
 
 const MEAL_TYPE_OPTIONS = [
@@ -19,7 +19,7 @@ const MEAL_TYPE_OPTIONS = [
     {value: 'meal', label: 'Meals'},
 ] as const;
 
-export function RecipeIdeas({child, header}: SectionProps) {
+export function RecipeIdeas({child, header}: ChildListProps) {
     const catalog = useCatalog();
     const isChildMode = useIsChildMode();
     const [mealType, setMealType] = useState<Recipe['mealType'] | 'all'>('all');
@@ -30,13 +30,10 @@ export function RecipeIdeas({child, header}: SectionProps) {
         setChildAtFirstView(child);
     }
 
+    const targetFoodId = catalog.badgesById.get(childAtFirstView.targetBadgeId ?? '')?.foodId ?? null;
     const searchRecipes = useMemo(
-        () =>
-            createRecipeSearch(
-                orderRecipes(listVisibleRecipes(child, catalog), childAtFirstView.targetBadgeId),
-                catalog,
-            ),
-        [child, catalog, childAtFirstView],
+        () => createRecipeSearch(orderRecipes(listVisibleRecipes(child, catalog), targetFoodId), catalog),
+        [child, catalog, targetFoodId],
     );
     const recipes = searchRecipes(query).filter(recipe => mealType === 'all' || recipe.mealType === mealType);
     const hiddenCount = child.hiddenRecipeIds.length;

@@ -5,11 +5,13 @@ import {EmptyState} from '../../components/EmptyState';
 import {PictureCircle} from '../../components/PictureCircle';
 import {ScrollScreen} from '../../components/Screen';
 import {formatAmount} from '../../entities/currency';
-import type {Child, Reward} from '../../entities/types';
+import type {Child, Redemption} from '../../entities/types';
 import {useNavigation} from '../../hooks/useNavigation';
 
-export function Celebration({reward, child}: {reward: Reward; child: Child}) {
+export function Celebration({redemption, child}: {redemption: Redemption; child: Child}) {
     const {closeModal} = useNavigation();
+    const isChargeSynced = child.revision >= redemption.revision;
+    const balanceSentence = ` You have ${formatAmount(child.balance, child.currency)} left.`;
 
     return (
         <ScrollScreen footer={<Button label="Hooray!" variant="accent" onPress={closeModal} />}>
@@ -17,11 +19,11 @@ export function Celebration({reward, child}: {reward: Reward; child: Child}) {
             <EmptyState
                 picture={
                     <Animated.View entering={BounceIn}>
-                        <PictureCircle imageName={reward.imageName} size={220} />
+                        <PictureCircle imageName={redemption.imageName} size={220} />
                     </Animated.View>
                 }
-                title={`${reward.title} is yours, ${child.name}!`}
-                message={`Your brave bites paid for it. You have ${formatAmount(child.balance, child.currency)} left.`}
+                title={`${redemption.title} is yours, ${child.name}!`}
+                message={`Your brave bites paid for it.${isChargeSynced ? balanceSentence : ''}`}
             />
         </ScrollScreen>
     );

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {NewPinPrompt} from '../../components/pin/NewPinPrompt';
 import {PinPrompt} from '../../components/pin/PinPrompt';
+import type {Redemption} from '../../entities/types';
 import {useServices, useUser} from '../../hooks/useApp';
 import {useChild} from '../../hooks/useChild';
 import {useFeedback} from '../../hooks/useFeedback';
@@ -19,13 +20,13 @@ export function RedeemReward({childId, rewardId}: RouteProps['Rewards/Redeem']) 
     const reward = useReward(childId, rewardId);
     // A change of cost replaces this only after a refusal that says so, never silently between two digits.
     const [quotedCost, setQuotedCost] = useState(reward.cost);
-    const [isRedeemed, setIsRedeemed] = useState(false);
-    useCloseButton(isRedeemed);
-    useScreenTitle(isRedeemed ? 'Well earned' : undefined);
+    const [redemption, setRedemption] = useState<Redemption | null>(null);
+    useCloseButton(redemption !== null);
+    useScreenTitle(redemption ? 'Well earned' : undefined);
 
     async function redeemReward(pin: string) {
         try {
-            await services.rewards.redeemReward({...reward, cost: quotedCost}, pin);
+            setRedemption(await services.rewards.redeemReward({...reward, cost: quotedCost}, pin));
         } catch (error) {
             if (hasErrorCode(error, 'costChanged')) {
                 setQuotedCost(error.details.currentCost ?? reward.cost);
@@ -33,11 +34,10 @@ export function RedeemReward({childId, rewardId}: RouteProps['Rewards/Redeem']) 
             throw error;
         }
         playFeedback('success', 'celebrate');
-        setIsRedeemed(true);
     }
 
-    if (isRedeemed) {
-        return <Celebration reward={reward} child={child} />;
+    if (redemption) {
+        return <Celebration redemption={redemption} child={child} />;
     }
     if (!hasPin) {
         return <NewPinPrompt title="First, choose a PIN" onSubmit={pin => services.pin.createPin(pin)} />;

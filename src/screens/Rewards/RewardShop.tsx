@@ -9,11 +9,11 @@ import {useAppState, useIsChildMode} from '../../hooks/useApp';
 import {useNavigation} from '../../hooks/useNavigation';
 import {selectRewards} from '../../services/store/selectors';
 import {layout} from '../../styles/layout';
-import type {SectionProps} from '../Children/SectionProps';
+import type {ChildListProps} from '../../components/ChildListProps';
 import {ArchivedRewards} from './ArchivedRewards';
 import {RewardCard} from './RewardCard';
 
-export function RewardShop({child, header}: SectionProps) {
+export function RewardShop({child, header}: ChildListProps) {
     const {openScreen} = useNavigation();
     const rewards = useAppState(state => selectRewards(state, child.id));
     const canEdit = !useIsChildMode() && canManageChild(child);

@@ -1,17 +1,16 @@
-import {RARITY_LABELS} from '../../entities/diary/labels';
-import {RARITY_MULTIPLIERS} from '../../entities/rarity';
+import {RARITY_LABELS, RARITY_MULTIPLIERS} from '../../entities/rarity';
 import type {Award, Badge} from '../../entities/types';
 import {lightPalette} from '../../styles/theme';
 import {brandColors, frameGradients} from '../../styles/tokens';
 
-interface FrameLook {
+interface FrameAppearance {
     label: string;
     color: string;
     /** The glow's diameter, relative to the badge. */
     glowScale: number;
 }
 
-export function getFrameLook({rarity}: Award, badge: Badge): FrameLook {
+export function getFrameAppearance({rarity}: Award, badge: Badge): FrameAppearance {
     if (badge.kind === 'quest') {
         return {label: 'QUEST BADGE', color: brandColors.accent, glowScale: 1.7};
     }

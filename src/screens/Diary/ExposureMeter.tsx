@@ -7,7 +7,7 @@ import {brandColors, radius} from '../../styles/tokens';
 const SEGMENT_COUNT = 10;
 
 /** Fills toward ten tries: tastes in full color, then looks, smells and touches in a paler one. */
-export function TryMeter({exposures}: {exposures: Award[]}) {
+export function ExposureMeter({exposures}: {exposures: Award[]}) {
     const styles = useStyles();
     const tasteCount = exposures.filter(isTaste).length;
 

@@ -1,4 +1,4 @@
 /** Checks the `code` with which a native module rejected a promise. */
-export function hasErrorCode(error: unknown, code: string): boolean {
+export function hasNativeErrorCode(error: unknown, code: string): boolean {
     return typeof error === 'object' && error !== null && 'code' in error && error.code === code;
 }
