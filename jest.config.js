@@ -12,4 +12,6 @@ module.exports = {
     ],
     // React Native loads components on first use, so on a cold cache the first test of a file includes their transforms.
     testTimeout: 120000,
+    // Each screen test file loads the whole app, so a single process would pass 2 GB of heap.
+    workerIdleMemoryLimit: '1GB',
 };

@@ -179,6 +179,17 @@ describe("a child's badges", () => {
     });
 });
 
+test('"Show all" expands a section with more than four unearned badges', async () => {
+    server.addChild(parent);
+    server.database.catalog.foods.find(food => food.id === 'grape').category = 'vegetables';
+    await launchSignedIn();
+    await openProfile();
+
+    await pressButton('Show all 5');
+
+    expect(getButton('Grapes, not earned yet')).toBeOnTheScreen();
+});
+
 test("the Badges tab shows an adult a badge's facts and allergens", async () => {
     await launchSignedIn();
     await openTab('Badges');
@@ -187,5 +198,5 @@ test("the Badges tab shows an adult a badge's facts and allergens", async () => 
     await pressButton('Cheese');
 
     expect(getText('Cheese is made from milk.')).toBeOnTheScreen();
-    expect(screen.getByRole('alert')).toHaveTextContent('May contain milk. Always check labels.');
+    expect(screen.getByRole('alert')).toHaveTextContent('Contains or may contain milk. Always check labels.');
 });

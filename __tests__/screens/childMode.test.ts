@@ -99,6 +99,16 @@ describe('starting', () => {
     });
 });
 
+test('an alert about a child who is gone does not start child mode, although the setting is on', async () => {
+    await launchWithAutomaticChildMode();
+    await runUntilIdle(() => server.deleteChild(leo));
+
+    await pressNotification(leo);
+    await pressButton('Back to Family');
+
+    expect(getButton('Mia, 0 points')).toBeOnTheScreen();
+});
+
 describe('child mode', () => {
     beforeEach(async () => {
         server.addAward(mia, {baseAmount: 30, note: 'Hidden in the sauce'});
@@ -171,6 +181,14 @@ describe('child mode', () => {
         await pressButtons('Open your crate!', 'Tap to open', 'Skip ahead', 'Hooray!');
 
         expect(screen.getByLabelText('You have 40 points')).toBeOnTheScreen();
+    });
+
+    test("opens the child's target", async () => {
+        await runUntilIdle(() => server.updateChild(mia, {targetBadgeId: 'broccoli'}));
+
+        await pressButton('My target');
+
+        expect(getText('Broccoli Boss')).toBeOnTheScreen();
     });
 
     test('offers no leaderboard once it is switched off', async () => {

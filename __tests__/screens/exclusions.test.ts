@@ -52,6 +52,16 @@ describe('with peanuts excluded', () => {
         expect(getText(/^2 foods are hidden for Mia\./)).toBeOnTheScreen();
     });
 
+    test('a search for peanuts does not offer "Something new" in their place', async () => {
+        await launchSignedIn();
+        await pressButton('Award Mia a badge');
+
+        await typeText('Search foods and badges', 'roasted peanuts');
+
+        expect(getText('Left out for Mia: Peanuts')).toBeOnTheScreen();
+        expect(queryButton(/Something new/)).toBeNull();
+    });
+
     test('the badge grid has no peanut badge, although one was earned', async () => {
         await launchSignedIn();
 

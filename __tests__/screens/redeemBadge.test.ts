@@ -60,6 +60,14 @@ describe('a typed code', () => {
         expect(screen.getByRole('alert')).toHaveTextContent('Code not found');
     });
 
+    test('loses its error when it is corrected', async () => {
+        await findBadge('ZZZZZZZZ');
+
+        await typeText('Badge code', 'AB10CD34');
+
+        expect(screen.queryByRole('alert')).toBeNull();
+    });
+
     test('that was added before shows "Already in your catalogue"', async () => {
         badge.catalogFamilyIds.push(parent.familyId);
 

@@ -20,7 +20,7 @@ export let device;
 export let pushService;
 /** Alex, whose identity token is `parent`. The account has no child and no PIN. */
 export let parent;
-export let services;
+let services;
 let renderResult;
 
 async function quitApp() {

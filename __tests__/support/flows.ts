@@ -17,14 +17,10 @@ export async function openChildMenu(...names) {
     await pressButtons('More', ...names);
 }
 
-/** A badge can be both among the shortcuts and in its category. */
-export function pickBadge(badgeLabel) {
-    return pressElement(screen.getAllByRole('button', {name: badgeLabel})[0]);
-}
-
 export async function openAwardForm(badgeLabel) {
     await pressButton('Award Mia a badge');
-    await pickBadge(badgeLabel);
+    // A badge can be both among the shortcuts and in its category.
+    await pressElement(screen.getAllByRole('button', {name: badgeLabel})[0]);
 }
 
 export async function sealCrate(badgeLabel) {
