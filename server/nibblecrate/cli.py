@@ -18,7 +18,7 @@ from nibblecrate.migrations import upgrade_database
 
 
 def parse_timestamp(text: str, *, default_time: time) -> datetime:
-    """Parse an ISO 8601 date or timestamp. A date takes `default_time`, and a missing offset means UTC."""
+    """Parse an ISO 8601 date or timestamp. A date takes `default_time`, and a missing offset means local time."""
     try:
         timestamp = datetime.combine(date.fromisoformat(text), default_time)
     except ValueError:
@@ -26,7 +26,7 @@ def parse_timestamp(text: str, *, default_time: time) -> datetime:
             timestamp = datetime.fromisoformat(text)
         except ValueError:
             raise argparse.ArgumentTypeError(f"{text!r} is not an ISO 8601 date or timestamp") from None
-    return timestamp if timestamp.tzinfo else timestamp.replace(tzinfo=UTC)
+    return timestamp.astimezone(UTC)
 
 
 def create_parser() -> argparse.ArgumentParser:

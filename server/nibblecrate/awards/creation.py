@@ -12,7 +12,7 @@ from nibblecrate.awards.models import Award
 from nibblecrate.awards.schemas import AwardCreate, AwardRead
 from nibblecrate.awards.statements import INSERT_AWARD, PARAMETER_PREFIX, SELECT_PRECONDITIONS
 from nibblecrate.catalog.service import BadgeUnavailableError
-from nibblecrate.catalog.windows import get_window
+from nibblecrate.catalog.windows import get_earliest_local_date, get_window
 from nibblecrate.children.access import ChildNotFoundError
 from nibblecrate.children.currency import convert_rounding_up
 from nibblecrate.enums import AwardState, BadgeKind
@@ -49,7 +49,7 @@ def validate_award(*, row: Preconditions, body: AwardCreate) -> None:
         raise BadgeUnavailableError(field="badgeId", message=f"{body.badge_id} is not in the child's family catalog")
     if row.kind is BadgeKind.QUEST:
         raise BadgeUnavailableError(field="badgeId", message=f"{body.badge_id} is granted only by its quest")
-    window = get_window(row, utc_date=body.created_at.date())
+    window = get_window(row, local_date=get_earliest_local_date(body.created_at))
     if window and not window.available_from <= body.created_at <= window.available_to:
         raise BadgeUnavailableError(field="badgeId", message=f"{body.badge_id} is unavailable at {body.created_at}")
 

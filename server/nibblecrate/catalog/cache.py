@@ -14,7 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from nibblecrate.catalog.exclusions import ExclusionGraph
 from nibblecrate.catalog.models import Badge, CatalogItem, CatalogVersion, Diet, Food, Quest, Recipe
 from nibblecrate.catalog.schemas import BadgeRead, CatalogRead
-from nibblecrate.catalog.windows import get_window
+from nibblecrate.catalog.windows import get_earliest_local_date, get_window
 from nibblecrate.database import get_current_time
 from nibblecrate.enums import BadgeKind
 from nibblecrate.schemas import build_schema
@@ -24,10 +24,10 @@ ItemT = TypeVar("ItemT", bound=CatalogItem)
 
 @dataclass(frozen=True, kw_only=True)
 class Catalog:
-    """The built-in items, detached from any session. `utc_date` selects the limited badges' windows."""
+    """The built-in items, detached from any session. `local_date` selects the limited badges' windows."""
 
     version: UUID | None
-    utc_date: date
+    local_date: date
     foods: Sequence[Food]
     badges: Sequence[Badge]
     quests: Sequence[Quest]
@@ -48,7 +48,7 @@ class Catalog:
         return f'"{hashlib.sha256(self.response_body).hexdigest()[:32]}"'
 
     def _build_badge_read(self, badge: Badge) -> BadgeRead:
-        available_from, available_to = get_window(badge, utc_date=self.utc_date) or (None, None)
+        available_from, available_to = get_window(badge, local_date=self.local_date) or (None, None)
         return build_schema(BadgeRead, badge, image_url=None, available_from=available_from, available_to=available_to)
 
 
@@ -68,11 +68,11 @@ class CatalogCache:
     async def get_catalog(self, session: AsyncSession) -> Catalog:
         """Return the current catalog. This costs one query unless the catalog or the date has changed."""
         version = await session.scalar(select(CatalogVersion.version))
-        utc_date = get_current_time().date()
-        if self._catalog is None or (self._catalog.version, self._catalog.utc_date) != (version, utc_date):
+        local_date = get_earliest_local_date(get_current_time())
+        if self._catalog is None or (self._catalog.version, self._catalog.local_date) != (version, local_date):
             self._catalog = Catalog(
                 version=version,
-                utc_date=utc_date,
+                local_date=local_date,
                 foods=await load_detached_items(session, Food, ~Food.is_custom),
                 badges=await load_detached_items(session, Badge, Badge.kind != BadgeKind.CUSTOM),
                 quests=await load_detached_items(session, Quest),

@@ -31,7 +31,7 @@ async def set_badge_window(*, session: AsyncSession, badge_id: str, window: Wind
     if badge is None or badge.window_start is None:
         raise NotFoundError(f"limited badge {badge_id} does not exist")
     if window and window.available_to < window.available_from:
-        raise InvalidFieldError(field="available_to", message=f"must not be before {window.available_from}")
+        raise InvalidFieldError(field="available_to", message="must not be before available_from")
     await record_catalog_change(session=session)
     badge.available_from, badge.available_to = window or (None, None)
 
