@@ -2,10 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from nibblecrate.accounts.models import User
+from nibblecrate.accounts.models import Family, User
 from nibblecrate.accounts.service import create_account, read_user
 from nibblecrate.auth.models import Identity
 from nibblecrate.auth.providers.identity import VerifiedIdentity
@@ -23,13 +23,23 @@ def choose_display_name(*, provider_name: str | None, email: str | None) -> str:
     return display_name[:MAX_DISPLAY_NAME_LENGTH]
 
 
+async def find_identity(session: AsyncSession, *conditions: ColumnElement[bool]) -> Identity | None:
+    """Return the oldest matching identity. The lock on its family waits for an account deletion in progress."""
+    result = await session.scalars(
+        select(Identity)
+        .join(Family, Family.owner_user_id == Identity.user_id)
+        .where(*conditions)
+        .order_by(Identity.created_at)
+        .with_for_update(of=Family, key_share=True)
+    )
+    return result.first()
+
+
 async def find_user_id(*, session: AsyncSession, proved_email: str | None) -> UUID | None:
     if proved_email is None:
         return None
-    result = await session.scalars(
-        select(Identity.user_id).where(Identity.proved_email == proved_email).order_by(Identity.created_at)
-    )
-    return result.first()
+    identity = await find_identity(session, Identity.proved_email == proved_email)
+    return identity.user_id if identity else None
 
 
 async def resolve_user_id(*, session: AsyncSession, verified_identity: VerifiedIdentity) -> UUID:
@@ -40,7 +50,7 @@ async def resolve_user_id(*, session: AsyncSession, verified_identity: VerifiedI
 
     # No row exists to lock at a first sign-in, and two simultaneous ones must create one account.
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(proved_email or subject))))
-    identity = await session.get(Identity, (provider, subject))
+    identity = await find_identity(session, Identity.provider == provider, Identity.subject == subject)
     if identity is None:
         user_id = await find_user_id(session=session, proved_email=proved_email)
         if user_id is None:

@@ -6,13 +6,12 @@ from uuid import UUID, uuid4
 from sqlalchemy import select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from nibblecrate.accounts.service import lock_family
 from nibblecrate.auth.sessions import Caller
+from nibblecrate.badges.changes import begin_family_change
 from nibblecrate.badges.models import FamilyBadge
 from nibblecrate.badges.schemas import FoodCreate
 from nibblecrate.catalog.models import Badge, Food
 from nibblecrate.catalog.service import validate_food_ids
-from nibblecrate.children.revisions import record_family_change
 from nibblecrate.database import count_rows
 from nibblecrate.errors import InvalidFieldError, LimitExceededError
 
@@ -47,7 +46,7 @@ async def get_family_food(*, session: AsyncSession, family_id: UUID, food_id: st
 
 async def create_food(*, session: AsyncSession, caller: Caller, body: FoodCreate) -> Food:
     """Create a custom food. A repeated `body` returns the stored food, so a retry adds no duplicate."""
-    await lock_family(session=session, family_id=caller.family_id)
+    await begin_family_change(session=session, caller=caller)
     values = body.model_dump() | {"creator_family_id": caller.family_id}
     if stored_food := await session.scalar(select(Food).filter_by(**values)):
         return stored_food
@@ -59,5 +58,5 @@ async def create_food(*, session: AsyncSession, caller: Caller, body: FoodCreate
     )
     food = Food(id=str(uuid4()), image_name=f"category-{body.category}", is_custom=True, **values)
     session.add(food)
-    await record_family_change(session=session, caller=caller)
+    await session.flush()
     return food

@@ -37,9 +37,7 @@ async def preview_badge(
 ) -> BadgePreviewRead:
     """Answers as redeeming would, and adds nothing."""
     settings = context.settings
-    badge = await service.find_redeemable_badge(
-        session=session, settings=settings, caller=caller, typed_code=body.share_code
-    )
+    badge = await service.preview_badge(session=session, settings=settings, caller=caller, typed_code=body.share_code)
     return await reads.read_badge_preview(session=session, settings=settings, caller=caller, badge=badge)
 
 
@@ -48,10 +46,7 @@ async def redeem_badge(
     body: ShareCodeSubmission, caller: CallerDep, session: SessionDep, context: ContextDep
 ) -> CustomBadgeRead:
     settings = context.settings
-    badge = await service.find_redeemable_badge(
-        session=session, settings=settings, caller=caller, typed_code=body.share_code
-    )
-    await service.add_to_family_catalog(session=session, caller=caller, badge=badge)
+    badge = await service.redeem_badge(session=session, settings=settings, caller=caller, typed_code=body.share_code)
     return reads.build_badge_read(settings=settings, caller=caller, badge=badge, catalog_family_ids=[caller.family_id])
 
 

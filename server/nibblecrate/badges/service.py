@@ -6,14 +6,13 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from nibblecrate.accounts.service import lock_family
 from nibblecrate.auth.sessions import Caller
+from nibblecrate.badges.changes import begin_family_change
 from nibblecrate.badges.foods import get_family_food
 from nibblecrate.badges.images import create_badge_image
 from nibblecrate.badges.models import FamilyBadge
 from nibblecrate.badges.schemas import BadgeCreate
 from nibblecrate.catalog.models import Badge
-from nibblecrate.children.revisions import record_family_change
 from nibblecrate.codes import CodeNotFoundError, generate_code, normalize_code
 from nibblecrate.config import Settings
 from nibblecrate.context import AppContext
@@ -41,11 +40,9 @@ async def check_badge_limit(*, session: AsyncSession, family_id: UUID) -> None:
         raise LimitExceededError(limit_name="customBadges", limit=MAX_CUSTOM_BADGES_PER_FAMILY)
 
 
-async def add_to_family_catalog(*, session: AsyncSession, caller: Caller, badge: Badge) -> None:
-    """The caller's family is already locked."""
-    await check_badge_limit(session=session, family_id=caller.family_id)
-    await session.merge(FamilyBadge(family_id=caller.family_id, badge_id=badge.id, is_removed=False))
-    await record_family_change(session=session, caller=caller)
+async def add_to_family_catalog(*, session: AsyncSession, family_id: UUID, badge: Badge) -> None:
+    await check_badge_limit(session=session, family_id=family_id)
+    await session.merge(FamilyBadge(family_id=family_id, badge_id=badge.id, is_removed=False))
 
 
 async def generate_share_code(*, session: AsyncSession) -> str:
@@ -62,7 +59,7 @@ async def create_badge(*, session: AsyncSession, context: AppContext, caller: Ca
     async with context.image_semaphore:
         image = await asyncio.to_thread(create_badge_image, await body.image.read())
 
-    await lock_family(session=session, family_id=caller.family_id)
+    await begin_family_change(session=session, caller=caller)
     badge = Badge(
         id=str(uuid4()),
         name=body.name,
@@ -76,20 +73,34 @@ async def create_badge(*, session: AsyncSession, context: AppContext, caller: Ca
         image=image,
     )
     session.add(badge)
-    await add_to_family_catalog(session=session, caller=caller, badge=badge)
+    await add_to_family_catalog(session=session, family_id=caller.family_id, badge=badge)
     return badge
 
 
-async def find_redeemable_badge(*, session: AsyncSession, settings: Settings, caller: Caller, typed_code: str) -> Badge:
-    """Return the shared badge of `typed_code` unless the caller's family holds it. This locks the family."""
-    share_code = normalize_code(typed_code, length=SHARE_CODE_LENGTH)
-    await count_code_attempt(session=session, settings=settings, user_id=caller.user_id)
-    await lock_family(session=session, family_id=caller.family_id)
-    badge = await session.scalar(select(Badge).where(Badge.share_code == share_code))
+async def get_redeemable_badge(*, session: AsyncSession, family_id: UUID, share_code: str) -> Badge:
+    """Return the badge of `share_code` unless the family holds it. Its row lock delays its creator's deletion."""
+    badge = await session.scalar(
+        select(Badge).where(Badge.share_code == share_code).with_for_update(read=True, key_share=True)
+    )
     if badge is None:
         raise CodeNotFoundError("shareCode matches no shared badge")
-    if await is_in_family_catalog(session=session, family_id=caller.family_id, badge_id=badge.id):
+    if await is_in_family_catalog(session=session, family_id=family_id, badge_id=badge.id):
         raise AlreadyInCatalogError(f"badge {badge.id} is already in the family's catalog")
+    return badge
+
+
+async def preview_badge(*, session: AsyncSession, settings: Settings, caller: Caller, typed_code: str) -> Badge:
+    share_code = normalize_code(typed_code, length=SHARE_CODE_LENGTH)
+    await count_code_attempt(session=session, settings=settings, user_id=caller.user_id)
+    return await get_redeemable_badge(session=session, family_id=caller.family_id, share_code=share_code)
+
+
+async def redeem_badge(*, session: AsyncSession, settings: Settings, caller: Caller, typed_code: str) -> Badge:
+    share_code = normalize_code(typed_code, length=SHARE_CODE_LENGTH)
+    await count_code_attempt(session=session, settings=settings, user_id=caller.user_id)
+    await begin_family_change(session=session, caller=caller)
+    badge = await get_redeemable_badge(session=session, family_id=caller.family_id, share_code=share_code)
+    await add_to_family_catalog(session=session, family_id=caller.family_id, badge=badge)
     return badge
 
 
@@ -101,8 +112,9 @@ async def get_family_badge(*, session: AsyncSession, family_id: UUID, badge_id: 
 
 
 async def remove_badge(*, session: AsyncSession, caller: Caller, badge_id: str) -> None:
+    children = await begin_family_change(session=session, caller=caller)
     family_badge, badge = await get_family_badge(session=session, family_id=caller.family_id, badge_id=badge_id)
-    for child in await record_family_change(session=session, caller=caller):
+    for child in children:
         if child.target_badge_id == badge_id:
             child.target_badge_id = None
     family_badge.is_removed = True
@@ -112,8 +124,8 @@ async def remove_badge(*, session: AsyncSession, caller: Caller, badge_id: str) 
 
 
 async def stop_sharing_badge(*, session: AsyncSession, caller: Caller, badge_id: str) -> None:
+    await begin_family_change(session=session, caller=caller)
     _, badge = await get_family_badge(session=session, family_id=caller.family_id, badge_id=badge_id)
     if badge.creator_family_id != caller.family_id:
         raise ForbiddenError(f"only the creator of badge {badge_id} can stop sharing it")
-    await record_family_change(session=session, caller=caller)
     badge.share_code = None

@@ -5,10 +5,9 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from nibblecrate.auth.sessions import Caller
 from nibblecrate.children.models import Child, HistoryEntry
 from nibblecrate.enums import MembershipStatus
-from nibblecrate.live.events import SEPARATOR, EventType, build_notify_call, publish_event
+from nibblecrate.live.events import SEPARATOR, EventType, build_notify_call
 from nibblecrate.memberships.models import Membership
 
 JOINED_MEMBER_IDS = (
@@ -38,9 +37,3 @@ async def record_change_to_children(*, session: AsyncSession, condition: ColumnE
         child.revision += 1
     await session.execute(NOTIFY_MEMBERS, {"child_ids": [child.id for child in children]})
     return children
-
-
-async def record_family_change(*, session: AsyncSession, caller: Caller) -> Sequence[Child]:
-    """Record a change to the caller's family catalog, which decides what its children are offered."""
-    await publish_event(session=session, event_type=EventType.CHANGED, recipient_ids=[caller.user_id])
-    return await record_change_to_children(session=session, condition=Child.family_id == caller.family_id)

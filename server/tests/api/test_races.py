@@ -99,3 +99,27 @@ async def test_two_members_opening_a_quests_last_two_crates_get_one_quest_crate(
 
     awards = (await parent.get_history(child))["awards"]
     assert get_values(awards, "badgeId") == ["carrot", "cucumber", "quest-crunch-club"]
+
+
+async def test_redemption_behind_the_badge_creators_account_deletion_is_refused(queue_behind_lock, parent, carer):
+    redemption = parent.post("/badges/redeem", {"shareCode": (await carer.create_badge())["shareCode"]})
+
+    _, response = await queue_behind_lock(carer.delete("/account"), redemption)
+
+    assert get_error(response) == (404, "codeNotFound")
+
+
+@pytest.mark.parametrize("path_suffix", ["", "/share-code"])
+async def test_badge_change_behind_the_callers_account_deletion_is_refused(queue_behind_lock, parent, path_suffix):
+    badge = await parent.create_badge()
+    change = parent.delete(f"/badges/{badge['id']}{path_suffix}")
+
+    _, response = await queue_behind_lock(parent.delete("/account"), change)
+
+    assert get_error(response) == (401, "unauthenticated")
+
+
+async def test_sign_in_behind_the_accounts_deletion_creates_a_new_account(queue_behind_lock, parent, sign_in):
+    _, account = await queue_behind_lock(parent.delete("/account"), sign_in(identity_token=parent.identity_token))
+
+    assert account.user["id"] != parent.user["id"]
