@@ -13,6 +13,7 @@ from nibblecrate.badges.schemas import FoodCreate
 from nibblecrate.catalog.models import Badge, Food
 from nibblecrate.catalog.service import validate_food_ids
 from nibblecrate.database import count_rows
+from nibblecrate.enums import Allergen, FoodCategory
 from nibblecrate.errors import InvalidFieldError, LimitExceededError
 
 MAX_CUSTOM_FOODS_PER_FAMILY = 500
@@ -44,10 +45,17 @@ async def get_family_food(*, session: AsyncSession, family_id: UUID, food_id: st
     return food
 
 
+def list_allergens(body: FoodCreate) -> list[Allergen]:
+    """A dairy food counts as containing milk although its creator did not select that allergen."""
+    if body.category is FoodCategory.DAIRY and Allergen.MILK not in body.allergens:
+        return [*body.allergens, Allergen.MILK]
+    return body.allergens
+
+
 async def create_food(*, session: AsyncSession, caller: Caller, body: FoodCreate) -> Food:
     """Create a custom food. A repeated `body` returns the stored food, so a retry adds no duplicate."""
     await begin_family_change(session=session, caller=caller)
-    values = body.model_dump() | {"creator_family_id": caller.family_id}
+    values = body.model_dump() | {"allergens": list_allergens(body), "creator_family_id": caller.family_id}
     if stored_food := await session.scalar(select(Food).filter_by(**values)):
         return stored_food
     if await count_rows(session, Food.creator_family_id == caller.family_id) >= MAX_CUSTOM_FOODS_PER_FAMILY:

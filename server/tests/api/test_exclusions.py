@@ -103,7 +103,10 @@ async def test_at_least_10_quests_and_15_recipes_remain(list_items_offered_with,
         ({"excludedAllergens": ["egg"]}, "pancake", True),
         ({"excludedAllergens": ["egg"]}, "eggplant", False),
         ({"excludedAllergens": ["treeNut", "milk"]}, "butternut-squash", False),
+        ({"excludedAllergens": ["treeNut"]}, "salad", True),
+        ({"excludedAllergens": ["fish"]}, "noodle", True),
         ({"excludedFoodIds": ["pork"]}, "ham", True),
+        ({"excludedFoodIds": ["edamame"]}, "bean-sprout", True),
         ({"excludedCategories": ["fruit"]}, "smoothie", True),
         ({"excludedCategories": ["dairy"]}, "bread", True),
         ({"excludedCategories": ["dairy"]}, "carrot", False),
@@ -113,6 +116,21 @@ async def test_rule_decides_whether_a_food_is_hidden(parent, rules, food_id, exp
     child = await parent.create_child(**rules)
 
     assert (food_id in child["hiddenFoodIds"]) is expected_is_hidden
+
+
+@pytest.mark.parametrize(
+    ("rules", "recipe_id"),
+    [
+        ({"excludedAllergens": ["gluten"]}, "speedy-tomato-sauce"),
+        ({"excludedAllergens": ["milk"]}, "green-beans-in-tomato-sauce"),
+        ({"excludedAllergens": ["fish"]}, "pork-and-vegetable-stir-fry"),
+        ({"excludedFoodIds": ["walnut"]}, "apple-and-blueberry-crumble"),
+    ],
+)
+async def test_kind_of_dish_hides_a_recipe_whose_ingredients_do_not(parent, rules, recipe_id):
+    child = await parent.create_child(**rules)
+
+    assert recipe_id in child["hiddenRecipeIds"]
 
 
 async def test_excluding_the_food_peanut_hides_what_the_allergen_hides(parent, catalog):
@@ -175,6 +193,7 @@ async def test_preview_stores_nothing(parent, child):
         ({"excludedFoodIds": ["peanut"]}, {"allergens": ["peanut"]}),
         ({"excludedFoodIds": ["pork"]}, {"containsFoodIds": ["ham"]}),
         ({"excludedCategories": ["fruit"]}, {"category": "fruit"}),
+        ({"excludedAllergens": ["milk"]}, {"category": "dairy", "allergens": []}),
     ],
 )
 async def test_custom_food_is_hidden_in_the_family_that_adds_its_badge(parent, stranger, rules, food_fields):

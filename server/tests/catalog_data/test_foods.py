@@ -71,6 +71,7 @@ def test_foods_that_stand_for_an_allergen_represent_it(foods):
 
     assert represented_allergens == {
         "celery": "celery",
+        "edamame": "soy",
         "egg": "egg",
         "fish": "fish",
         "milk": "milk",
