@@ -1,3 +1,4 @@
+import email_validator
 from fastapi.middleware.cors import CORSMiddleware
 from starlette.types import ASGIApp
 
@@ -14,6 +15,8 @@ LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
 
 def create_dev_app() -> ASGIApp:
     """Return the production application with stand-ins passed in, open to the browser preview's origin."""
+    # No email is delivered, so addresses in the reserved .test domain are valid here.
+    email_validator.TEST_ENVIRONMENT = True
     mailer = FakeMailer()
     app = create_app(
         settings=read_settings(DevSettings).build_app_settings(),

@@ -14,6 +14,10 @@ from nibblecrate.config import DatabaseSettings
 from nibblecrate.database import Database
 from nibblecrate.migrations import upgrade_database
 
+INVALID_URL_MESSAGE = (
+    "DATABASE_URL is invalid: use the form postgresql://user:password@host/database, with the password URL-encoded."
+)
+
 
 def replace_database_name(database_url: str, name: str) -> str:
     url = urlsplit(database_url)
@@ -22,6 +26,8 @@ def replace_database_name(database_url: str, name: str) -> str:
 
 def quote_database_name(database_url: str) -> str:
     name = unquote(urlsplit(database_url).path.removeprefix("/"))
+    if not name:
+        raise SystemExit(INVALID_URL_MESSAGE)
     return '"{}"'.format(name.replace('"', '""'))
 
 
@@ -30,10 +36,14 @@ async def connect_or_exit(database_url: str) -> AsyncIterator["asyncpg.Connectio
     """Connect to `database_url`, or exit with one line that says how to supply the missing prerequisite."""
     try:
         connection = await asyncpg.connect(database_url, timeout=10)
-    except OSError:
-        raise SystemExit("PostgreSQL is not reachable: start it, or set DATABASE_URL to its address.") from None
-    except asyncpg.ClientConfigurationError:
-        raise SystemExit("DATABASE_URL is invalid: use the form postgresql://user:password@host/database.") from None
+    except OSError as error:
+        raise SystemExit(
+            f"PostgreSQL is not reachable ({error}): start it, or set DATABASE_URL to its address."
+        ) from None
+    except ValueError:
+        raise SystemExit(INVALID_URL_MESSAGE) from None
+    except asyncpg.UndefinedObjectError as error:
+        raise SystemExit(f"PostgreSQL refused the connection ({error}): remove it from DATABASE_URL.") from None
     except asyncpg.InvalidPasswordError:
         raise SystemExit("PostgreSQL refused the password: put a valid user and password in DATABASE_URL.") from None
     except asyncpg.InvalidAuthorizationSpecificationError as error:
@@ -65,6 +75,13 @@ async def create_database_if_missing(database_url: str) -> None:
         )
 
 
+async def require_create_privilege(database_url: str) -> None:
+    """Since PostgreSQL 15, only a database's owner may create tables in it by default."""
+    async with connect_or_exit(database_url) as connection:
+        if not await connection.fetchval("SELECT has_schema_privilege(current_schema(), 'CREATE')"):
+            raise SystemExit("Your role cannot create tables in this database: name a new database in DATABASE_URL.")
+
+
 async def drop_database(database_url: str) -> None:
     await run_maintenance_statement(
         database_url, f"DROP DATABASE IF EXISTS {quote_database_name(database_url)} WITH (FORCE)"
@@ -74,6 +91,7 @@ async def drop_database(database_url: str) -> None:
 async def prepare_database(settings: DatabaseSettings) -> None:
     """Create the database if it is missing, migrate it, and load the catalog."""
     await create_database_if_missing(settings.database_url)
+    await require_create_privilege(settings.database_url)
     await asyncio.to_thread(upgrade_database, settings)
     async with aclosing(Database(settings)) as database, database.sessions.begin() as session:
         await load_catalog(session=session)

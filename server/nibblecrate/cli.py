@@ -12,7 +12,7 @@ from nibblecrate.catalog.loader import load_catalog
 from nibblecrate.catalog.service import set_badge_window
 from nibblecrate.catalog.windows import Window
 from nibblecrate.config import DatabaseSettings, read_settings
-from nibblecrate.database import Database
+from nibblecrate.database import DATABASE_ERRORS, Database
 from nibblecrate.errors import ApiError
 from nibblecrate.migrations import upgrade_database
 
@@ -75,6 +75,8 @@ def main(argv: list[str] | None = None) -> None:
         run_command(create_parser().parse_args(argv))
     except ApiError as error:
         raise SystemExit(error.message) from None
+    except DATABASE_ERRORS as error:
+        raise SystemExit(f"The database in DATABASE_URL failed: {error}") from None
 
 
 if __name__ == "__main__":

@@ -15,9 +15,13 @@ from nibblecrate.main import create_app
 
 @pytest.fixture(scope="session")
 async def settings():
-    async with create_temporary_database("nibblecrate_test") as dev_settings:
-        await prepare_database(dev_settings)
-        yield dev_settings.build_app_settings().model_copy(update={"public_url": "https://nibblecrate.example"})
+    try:
+        async with create_temporary_database("nibblecrate_test") as dev_settings:
+            await prepare_database(dev_settings)
+            yield dev_settings.build_app_settings().model_copy(update={"public_url": "https://nibblecrate.example"})
+    except SystemExit as error:
+        # A missing prerequisite ends the run with its one line, instead of failing every test.
+        pytest.exit(str(error), returncode=1)
 
 
 @pytest.fixture(scope="session")

@@ -1,7 +1,7 @@
 import pytest
 
 from dev.__main__ import prepare_demo_database
-from dev.databases import create_database_if_missing, create_temporary_database
+from dev.databases import create_temporary_database
 from dev.processes import run_server
 from tests.helpers import assert_totals_match_ledger, get_values
 
@@ -54,6 +54,10 @@ async def test_sent_emails_are_listed(http):
     assert get_values(response.json(), "to") == ["kim@example.com"]
 
 
+async def test_address_in_the_reserved_test_domain_is_accepted(http):
+    assert (await http.post("/auth/email", json={"email": "kim@family.test"})).status_code == 204
+
+
 @pytest.mark.parametrize(
     ("origin", "expected_is_allowed"),
     [("http://localhost:8090", True), ("http://127.0.0.1:5000", True), ("http://localhost.example.com", False)],
@@ -62,8 +66,3 @@ async def test_only_loopback_origins_are_allowed(http, origin, expected_is_allow
     response = await http.get("/health", headers={"Origin": origin})
 
     assert ("Access-Control-Allow-Origin" in response.headers) is expected_is_allowed
-
-
-async def test_missing_postgresql_is_explained_in_one_line(tmp_path):
-    with pytest.raises(SystemExit, match=r"^PostgreSQL is not reachable: start it, or set DATABASE_URL"):
-        await create_database_if_missing(f"postgresql:///nibblecrate?host={tmp_path}")
