@@ -31,7 +31,7 @@ test('check 6: excluding peanuts removes the peanut badges from the picker', asy
     await app.fillField('Search foods and badges', 'peanut');
 
     await expect(app.getText('Mia is allergic to peanuts')).toBeVisible();
-    await expect(app.getText(/foods are hidden for Mia/)).toBeVisible();
+    await expect(app.getText('Left out for Mia: Peanuts')).toBeVisible();
     await expect(app.getControl(/^Peanut/)).toHaveCount(0);
 });
 

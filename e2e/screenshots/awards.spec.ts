@@ -12,6 +12,8 @@ test('the award flow', async ({launchApp}) => {
     await app.fillField('Search foods and badges', 'berry');
     await captureScreen(app, 'Awards/PickBadge', 'search');
     await app.fillField('Search foods and badges', 'peanut');
+    await captureScreen(app, 'Awards/PickBadge', 'excluded');
+    await app.fillField('Search foods and badges', 'xqxq');
     await captureScreen(app, 'Awards/PickBadge', 'no-match');
 
     await pickBadge(app, 'Carrot');

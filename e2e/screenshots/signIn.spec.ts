@@ -23,11 +23,11 @@ test('sign-in', async ({launchApp}) => {
 
     await app.tapControl('Continue with Apple');
     await app.tapDialogButton('Cancel');
-    await captureScreen(app, 'Auth/SignIn', 'canceled');
+    await captureScreen(app, 'Auth/SignIn', 'canceled', app.screen.getByRole('alert'));
 
     await app.enableAirplaneMode();
     await app.tapControl('Continue with Apple');
-    await captureScreen(app, 'Auth/SignIn', 'offline');
+    await captureScreen(app, 'Auth/SignIn', 'offline', app.screen.getByRole('alert'));
 });
 
 test('sign-in by email', async ({launchApp}) => {
