@@ -7,22 +7,7 @@ export const BAR_ICON_DIRECTORY = 'assets/icons';
 
 const POINT_SIZE = 24;
 const SCALES = [1, 2, 3];
-const ICON_NAMES = [
-    'award',
-    'chef-hat',
-    'chevron-left',
-    'ellipsis',
-    'house',
-    'lock',
-    'pencil',
-    'plus',
-    'rotate-cw',
-    'scan-qr-code',
-    'settings',
-    'share',
-    'user-plus',
-    'x',
-];
+const ICON_NAMES = ['award', 'chef-hat', 'ellipsis', 'house', 'settings', 'share', 'user-plus'];
 
 async function renderBarIcon(iconName: string, scale: number): Promise<OutputFile> {
     const svg = await readFile(require.resolve(`lucide-static/icons/${iconName}.svg`), 'utf8');

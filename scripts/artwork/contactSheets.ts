@@ -1,5 +1,6 @@
 import sharp, {type OverlayOptions} from 'sharp';
 
+import {chunkItems} from '../../src/entities/lists';
 import {type OutputFile, resolveProjectPath} from './files';
 import type {Picture} from './pictures';
 
@@ -40,9 +41,5 @@ async function renderContactSheet(pictures: Picture[], sheetIndex: number): Prom
 }
 
 export function renderContactSheets(pictures: Picture[]): Promise<OutputFile[]> {
-    const cellCount = COLUMN_COUNT * ROW_COUNT;
-    const pages = Array.from({length: Math.ceil(pictures.length / cellCount)}, (_, index) =>
-        pictures.slice(index * cellCount, (index + 1) * cellCount),
-    );
-    return Promise.all(pages.map(renderContactSheet));
+    return Promise.all(chunkItems(pictures, COLUMN_COUNT * ROW_COUNT).map(renderContactSheet));
 }

@@ -73,8 +73,6 @@ export function buildArtworkModule(pictures: Picture[]): OutputFile {
         ...pictures.filter(({grayImage}) => grayImage).map(({name}) => formatEntry(name, getGrayPath(name))),
         '};',
         '',
-        'export type ArtworkName = keyof typeof artwork;',
-        '',
     ];
     return {filePath: 'src/generated/artwork.ts', content: lines.join('\n')};
 }
