@@ -42,7 +42,7 @@ function tallyAwards(awards: Award[]): LedgerTally {
         }
         let tally = badgeTallies.get(badgeId);
         if (!tally) {
-            tally = {earned: {badgeId, count: 0, bestRarity: 'common'}, sealedCount: 0};
+            tally = {earned: {count: 0, bestRarity: 'common'}, sealedCount: 0};
             badgeTallies.set(badgeId, tally);
         }
         if (state === 'sealed') {

@@ -3,6 +3,7 @@ import {pickChanges} from '../../entities/changes';
 import {convertAmount, formatAmount, POINTS_PER_STAR} from '../../entities/currency';
 import {getCurrencySwitchBlock} from '../../entities/permissions';
 import type {Award, Child, Currency} from '../../entities/types';
+import {useAllergyRemovalCheck} from '../../hooks/useAllergyRemovalCheck';
 import {useServices} from '../../hooks/useApp';
 import {useChild, useHistory} from '../../hooks/useChild';
 import {useNavigation} from '../../hooks/useNavigation';
@@ -39,12 +40,16 @@ export function EditChild({childId}: ChildProps) {
     const {closeModal} = useNavigation();
     const child = useChild(childId);
     const {awards} = useHistory(childId);
+    const confirmAllergies = useAllergyRemovalCheck(child.name);
     const [initialChild] = useState(child);
     const {name, birthYear, currency, avatarColor, excludedAllergens} = initialChild;
 
     async function saveChild({excludedAllergens: allergens, ...values}: ChildFormValues) {
         const isSwitch = values.currency !== currency;
         if (isSwitch && !(await device.dialogs.confirmAction(buildSwitchConfirmation(child, values.currency)))) {
+            return;
+        }
+        if (!(await confirmAllergies(excludedAllergens, allergens))) {
             return;
         }
         await children.updateExclusions(childId, initialChild, {...initialChild, excludedAllergens: allergens});

@@ -8,6 +8,7 @@ import {areExclusionsEqual} from '../../entities/exclusions';
 import type {Child, Exclusions, HiddenItems} from '../../entities/types';
 import {formatCount} from '../../entities/wording';
 import {useAction} from '../../hooks/useAction';
+import {useAllergyRemovalCheck} from '../../hooks/useAllergyRemovalCheck';
 import {useServices} from '../../hooks/useApp';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useDiscardGuard} from '../../hooks/useScreen';
@@ -23,12 +24,16 @@ export function ExclusionEditor({child}: {child: Child}) {
     const {excludedFoodIds, excludedCategories, excludedAllergens} = child;
     const {children} = useServices();
     const {closeScreen} = useNavigation();
+    const confirmAllergies = useAllergyRemovalCheck(child.name);
     const [initialExclusions] = useState<Exclusions>({excludedFoodIds, excludedCategories, excludedAllergens});
     const [draft, setDraft] = useState(initialExclusions);
     const hiddenItems = useHiddenItems(child, draft);
     useDiscardGuard(!areExclusionsEqual(initialExclusions, draft));
 
     const save = useAction(async () => {
+        if (!(await confirmAllergies(initialExclusions.excludedAllergens, draft.excludedAllergens))) {
+            return;
+        }
         await children.updateExclusions(child.id, initialExclusions, draft);
         await closeScreen();
     });
