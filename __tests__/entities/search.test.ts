@@ -57,7 +57,11 @@ test('ranks a name ahead of an alias', () => {
 });
 
 test('of two equally close names, ranks the one with the same first letter ahead', () => {
-    expect(searchNames(['Kale', 'Apple'], 'aple')).toEqual(['Apple', 'Kale']);
+    expect(searchNames(['Sweet potato', 'Potato'], 'potaty')).toEqual(['Potato', 'Sweet potato']);
+});
+
+test('a short word does not find a name with another first letter', () => {
+    expect(searchNames(['Roast beef'], 'toast')).toEqual([]);
 });
 
 test('a phrase finds the names that it holds, the most specific first', () => {

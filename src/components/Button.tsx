@@ -39,7 +39,11 @@ export function Button(props: Props) {
                             <Icon size={isCompact ? 18 : sizes.icon} color={color} strokeWidth={2.5} />
                         </View>
                     )}
-                    <Text variant={isCompact ? 'subheading' : 'heading'} isCentered style={[layout.shrink, {color}]}>
+                    <Text
+                        variant={isCompact ? 'subheading' : 'heading'}
+                        isCentered
+                        numberOfLines={2}
+                        style={[layout.shrink, {color}]}>
                         {label}
                     </Text>
                 </>

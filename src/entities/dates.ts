@@ -15,6 +15,11 @@ export function formatDate(date: string, pattern: string): string {
     return parseDate(date).toFormat(pattern);
 }
 
+/** Returns the device's time of day at the ISO `timestamp`, such as "18:05". */
+export function formatTime(timestamp: string): string {
+    return DateTime.fromISO(timestamp, {locale: LOCALE}).toFormat('HH:mm');
+}
+
 export function addDays(date: string, days: number): string {
     return parseDate(date).plus({days}).toFormat('yyyy-MM-dd');
 }

@@ -9,6 +9,7 @@ export type Search<T> = (query: string) => T[];
 
 /** Allows one wrong letter in four. */
 const FUZZY_THRESHOLD = 0.26;
+const MAX_SHORT_WORD_LENGTH = 5;
 
 function removePluralSuffix(word: string): string {
     if (word.length <= 3) {
@@ -38,9 +39,12 @@ function findFuzzyMatches<Entry extends {term: string}>(entries: Entry[], patter
     const segments = Array.from({length: segmentCount}, (_item, index) =>
         pattern.slice(getBoundary(index), getBoundary(index + 1)),
     );
+    // A short word with another first letter is another word: "toast" is not "roast".
+    const isPlausible = (term: string): boolean =>
+        pattern.length > MAX_SHORT_WORD_LENGTH || ` ${term}`.includes(` ${pattern[0]}`);
     // Fuse breaks ties by index, and a misspelling usually has the right first letter.
     const candidates = moveToFront(
-        entries.filter(({term}) => segments.some(segment => term.includes(segment))),
+        entries.filter(({term}) => segments.some(segment => term.includes(segment)) && isPlausible(term)),
         ({term}) => term[0] === pattern[0],
     );
     const fuse = new Fuse(candidates, {keys: ['term'], threshold: FUZZY_THRESHOLD, ignoreLocation: true});

@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 import {describeError} from '../services/describeError';
-import {isRefusal, ServiceError} from '../services/errors';
-import {useRouter, useServices} from './useApp';
+import {isRefusal, OfflineError, ServiceError} from '../services/errors';
+import {useAppState, useRouter, useServices} from './useApp';
 
 export interface Action<Args extends unknown[]> {
     /** Never rejects, and ignores a call while an earlier one is pending. */
@@ -30,7 +30,12 @@ export function useAction<Args extends unknown[]>(action: (...args: Args) => Pro
     const handleError = useErrorHandler();
     const isRunning = useRef(false);
     const [isPending, setIsPending] = useState(false);
-    const [failure, setFailure] = useState<{message: string; isRefused: boolean}>();
+    const [failure, setFailure] = useState<{message: string; error: unknown}>();
+
+    const isObsolete = useAppState(state => state.isOnline && failure?.error instanceof OfflineError);
+    if (isObsolete) {
+        setFailure(undefined);
+    }
 
     async function runAction(...args: Args) {
         if (isRunning.current) {
@@ -42,7 +47,7 @@ export function useAction<Args extends unknown[]>(action: (...args: Args) => Pro
         try {
             await action(...args);
         } catch (error) {
-            setFailure({message: handleError(error), isRefused: isRefusal(error)});
+            setFailure({message: handleError(error), error});
         } finally {
             isRunning.current = false;
             setIsPending(false);
@@ -53,7 +58,7 @@ export function useAction<Args extends unknown[]>(action: (...args: Args) => Pro
         runAction,
         isPending,
         errorMessage: failure?.message,
-        isRefused: failure?.isRefused ?? false,
+        isRefused: isRefusal(failure?.error),
         clearError: () => setFailure(undefined),
     };
 }

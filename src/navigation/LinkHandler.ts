@@ -9,6 +9,8 @@ import type {Router} from './Router';
 
 type LinkTarget = AppLink | {type: 'notification'; childId: string};
 
+const PENDING_URL_KEY = 'pendingLink.v1';
+
 /** Opens links and pressed notifications. One that needs an adult waits until an adult is signed in. */
 export class LinkHandler {
     private readonly services: Services;
@@ -24,15 +26,24 @@ export class LinkHandler {
     }
 
     async openInitialUrl(): Promise<void> {
+        const {deepLinks, secureStorage} = this.services.device;
         this.openReadyTargets();
-        this.openUrl((await this.services.device.deepLinks.getInitialUrl()) ?? '');
+        const storedUrl = await secureStorage.getItem(PENDING_URL_KEY);
+        new Set([storedUrl, await deepLinks.getInitialUrl()]).forEach(url => this.openUrl(url ?? ''));
     }
 
     private openUrl(url: string): void {
+        const {device, store} = this.services;
         const link = parseLink(url);
-        if (link) {
-            this.addTarget(link);
+        if (!link) {
+            return;
         }
+        if (link.type !== 'signIn' && store.getState().sessionStatus === 'signedOut') {
+            // The system may end the app while the user fetches the sign-in email.
+            device.secureStorage.setItem(PENDING_URL_KEY, url).catch(device.crashReporter.reportError);
+            this.router.setToast({message: `Sign in to open your ${link.type}`});
+        }
+        this.addTarget(link);
     }
 
     private addTarget(target: LinkTarget): void {
@@ -57,6 +68,10 @@ export class LinkHandler {
     }
 
     private openTarget(target: LinkTarget): Promise<void> {
+        const {secureStorage, crashReporter} = this.services.device;
+        if (target.type === 'invitation' || target.type === 'badge') {
+            secureStorage.removeItem(PENDING_URL_KEY).catch(crashReporter.reportError);
+        }
         switch (target.type) {
             case 'signIn':
                 return this.signInFromLink(target.email, target.code);

@@ -23,6 +23,7 @@ export interface RouteProps {
     'Awards/PickBadge': ChildProps;
     'Awards/Pack': ChildProps & {
         badgeId: string;
+        initialNote?: string;
         siblingIds?: string[];
         /** Present when the badge picker is below this screen, so that another award can follow. */
         onAddAnother?: (siblingIds: string[]) => void;

@@ -9,6 +9,7 @@ export const layout = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
     tightRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
     equalRow: {flexDirection: 'row', gap: spacing.sm},
+    trailingRow: {flexDirection: 'row', justifyContent: 'flex-end'},
     wrappingRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm},
     stack: {gap: spacing.md},
     tightStack: {gap: spacing.sm},

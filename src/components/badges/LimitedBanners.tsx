@@ -17,7 +17,9 @@ function describeTimeLeft({availableTo}: Badge, now: Date): string {
     if (availableTo === null) {
         return 'Limited edition';
     }
-    const dayCount = countDaysBetween(getCalendarDate(now), getCalendarDate(new Date(availableTo)));
+    const closingDate = getCalendarDate(new Date(Date.parse(availableTo) + 1));
+    // A window can close in the middle of a day, and only whole days are promised.
+    const dayCount = Math.max(0, countDaysBetween(getCalendarDate(now), closingDate) - 1);
     return `Limited edition · ${dayCount === 0 ? 'last day' : `${formatCount(dayCount, 'day')} left`}`;
 }
 

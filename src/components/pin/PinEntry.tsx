@@ -80,7 +80,7 @@ export function PinEntry({children, onSubmit, warning, isDisabled = false, onFor
 
 const useStyles = makeStyles(({colors}) => ({
     purpose: {flexGrow: 1, justifyContent: 'center'},
-    dots: {flexDirection: 'row', justifyContent: 'center', gap: spacing.lg, paddingBottom: spacing.md},
+    dots: {flexDirection: 'row', justifyContent: 'center', gap: spacing.lg, paddingVertical: spacing.sm},
     dot: {
         width: 20,
         height: 20,

@@ -63,8 +63,8 @@ export function SignIn() {
         <ScrollScreen>
             <View style={[layout.centered, styles.hero]}>
                 <FullCrate diameter={isShortScreen ? 160 : 290} />
-                <View>
-                    <Text variant="hero" role="heading" isCentered>
+                <View style={styles.titles}>
+                    <Text variant="hero" role="heading" isCentered numberOfLines={1} adjustsFontSizeToFit>
                         Nibblecrate
                     </Text>
                     <Text tone="secondary" isCentered>
@@ -77,4 +77,4 @@ export function SignIn() {
     );
 }
 
-const styles = StyleSheet.create({hero: {flexGrow: 1, gap: spacing.lg}});
+const styles = StyleSheet.create({hero: {flexGrow: 1, gap: spacing.lg}, titles: {alignSelf: 'stretch'}});

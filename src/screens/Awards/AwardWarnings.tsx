@@ -5,6 +5,7 @@ import {Notice} from '../../components/Notice';
 import {findVitaminAward, mayBeUnderFive} from '../../entities/awardAdvice';
 import {getBadgeFood} from '../../entities/catalog';
 import type {Badge, Child} from '../../entities/types';
+import {isBadgeExcluded} from '../../entities/visibility';
 import {useAppState, useCatalog} from '../../hooks/useApp';
 import {useHistory} from '../../hooks/useChild';
 import {useNow, useToday} from '../../hooks/useNow';
@@ -28,12 +29,16 @@ interface Props {
 
 export function AwardWarnings({recipients, badge, tastingDate}: Props) {
     const now = useNow();
-    const food = getBadgeFood(badge, useCatalog());
+    const catalog = useCatalog();
+    const food = getBadgeFood(badge, catalog);
 
     return (
         <>
             {recipients.map(child => (
                 <Fragment key={child.id}>
+                    {isBadgeExcluded(badge, child, catalog) && (
+                        <Notice tone="danger" message={`This food has just been left out for ${child.name}.`} />
+                    )}
                     <AllergenBanner child={child} />
                     {badge.kind === 'vitamin' && <VitaminWarning child={child} date={tastingDate} />}
                 </Fragment>

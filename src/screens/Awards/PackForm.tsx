@@ -29,7 +29,7 @@ const FIRST_AMOUNTS: Record<Currency, number> = {points: 10, stars: 1};
 
 type Props = Omit<RouteProps['Awards/Pack'], 'badgeId'> & {badge: Badge};
 
-export function PackForm({childId, badge, siblingIds: initialSiblingIds = [], onAddAnother}: Props) {
+export function PackForm({childId, badge, initialNote = '', siblingIds: initialSiblingIds = [], onAddAnother}: Props) {
     const {closeScreen, closeModal} = useNavigation();
     const sealCrates = useSealCrates();
     const child = useChild(childId);
@@ -44,8 +44,9 @@ export function PackForm({childId, badge, siblingIds: initialSiblingIds = [], on
         currency: child.currency,
     });
     const baseAmount = convertAmount(choice.amount, choice.currency, child.currency, 'up');
-    const [siblingIds, setSiblingIds] = useState(initialSiblingIds);
-    const form = useDiaryForm({note: null, exposureLevel: null, rating: null, tastingDate: today});
+    // A dose of vitamins is never assumed to be shared, as the rest of a meal is.
+    const [siblingIds, setSiblingIds] = useState(badge.kind === 'vitamin' ? [] : initialSiblingIds);
+    const form = useDiaryForm({note: initialNote, exposureLevel: null, rating: null, tastingDate: today});
     const eligibleSiblings = listEligibleSiblings(child, children, badge, catalog, now);
     const siblings = eligibleSiblings.filter(({id}) => siblingIds.includes(id));
 

@@ -10,7 +10,7 @@ import {listShortcutBadges, SOMETHING_NEW_BADGE_ID} from '../../entities/badgeSe
 import {createFoodSearch} from '../../entities/search';
 import type {Badge} from '../../entities/types';
 import {listAwardableBadges} from '../../entities/visibility';
-import {useCatalog} from '../../hooks/useApp';
+import {useCatalog, useRouter} from '../../hooks/useApp';
 import {useChild, useLedgerSummary} from '../../hooks/useChild';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
@@ -19,6 +19,7 @@ import {NoBadgeFound} from './NoBadgeFound';
 
 export function PickBadge({childId}: ChildProps) {
     const {pushScreen, closeModal} = useNavigation();
+    const router = useRouter();
     const child = useChild(childId);
     const catalog = useCatalog();
     const now = useNow();
@@ -40,10 +41,13 @@ export function PickBadge({childId}: ChildProps) {
         setQuery('');
     }
 
-    function pickBadge(badgeId: string) {
+    function pickBadge(badgeId: string, initialNote?: string) {
+        // The previous food's "Undo" would read as this one's.
+        router.setToast(null);
         return pushScreen('Awards/Pack', {
             childId,
             badgeId,
+            initialNote,
             siblingIds: meal.siblingIds,
             onAddAnother: continueMeal,
         });
@@ -79,7 +83,7 @@ export function PickBadge({childId}: ChildProps) {
                     <NoBadgeFound
                         child={child}
                         isFoodHidden={hiddenFood !== undefined}
-                        onSomethingNew={() => pickBadge(SOMETHING_NEW_BADGE_ID)}
+                        onSomethingNew={() => pickBadge(SOMETHING_NEW_BADGE_ID, query.trim())}
                     />
                 }
             />

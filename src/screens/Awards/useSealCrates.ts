@@ -1,4 +1,5 @@
 import {useRef} from 'react';
+import {SOMETHING_NEW_BADGE_ID} from '../../entities/badgeSections';
 import {convertAmount} from '../../entities/currency';
 import type {AwardDetails} from '../../entities/operations';
 import type {Award, Child} from '../../entities/types';
@@ -13,6 +14,11 @@ interface CrateOrder {
     /** In the currency of `child`. */
     baseAmount: number;
     details: AwardDetails;
+}
+
+/** The reaction and the note are about one child, but the note of "Something new" is the only record of the food. */
+function getSiblingDetails(badgeId: string, details: AwardDetails): AwardDetails {
+    return {...details, rating: null, note: badgeId === SOMETHING_NEW_BADGE_ID ? details.note : null};
 }
 
 /** Returns a function that seals one crate for each recipient, and then offers "Undo". */
@@ -37,8 +43,7 @@ export function useSealCrates(): (order: CrateOrder) => Promise<void> {
                 childId: recipient.id,
                 badgeId,
                 baseAmount: convertAmount(baseAmount, child.currency, recipient.currency, 'up'),
-                // The reaction and the note are about one child, whose members may differ from a sibling's.
-                ...(recipient === child ? details : {tastingDate: details.tastingDate}),
+                ...(recipient === child ? details : getSiblingDetails(badgeId, details)),
             });
             awardsByChildId.current.set(recipient.id, award);
         }

@@ -6,9 +6,10 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {CodeText} from '../../components/CodeText';
 import {Intro} from '../../components/Intro';
+import {Notice} from '../../components/Notice';
 import {ScrollScreen} from '../../components/Screen';
 import {useToastedAction} from '../../hooks/useAction';
-import {useCatalog, useServices} from '../../hooks/useApp';
+import {useAppState, useCatalog, useServices} from '../../hooks/useApp';
 import {useIsShortScreen} from '../../hooks/useScreenSize';
 import type {RouteProps} from '../../navigation/routeProps';
 import {brandColors, radius, spacing} from '../../styles/tokens';
@@ -18,6 +19,7 @@ export function ShareBadge({badgeId}: RouteProps['Badges/Share']) {
     const {shareSheet} = useServices().device;
     const runWithToast = useToastedAction();
     const isShortScreen = useIsShortScreen();
+    const hasSharedChild = useAppState(state => state.children.some(child => child.role !== 'familyOwner'));
     const badge = useCatalog().customBadges.find(({id}) => id === badgeId);
     if (!badge?.shareCode || !badge.shareUrl) {
         return <ItemUnavailable />;
@@ -44,6 +46,9 @@ export function ShareBadge({badgeId}: RouteProps['Badges/Share']) {
                 </View>
                 <CodeText code={badge.shareCode} />
             </Card>
+            {hasSharedChild && (
+                <Notice message="To award it to a child who is shared with you, send this code to their parent." />
+            )}
         </ScrollScreen>
     );
 }

@@ -68,7 +68,7 @@ export function CrateStage({child, award, badge, crateNumber, remainingCount, on
             </View>
             <View style={styles.footer}>
                 <Notice tone="danger" message={open.errorMessage} />
-                {phase === 'sealed' && !isChildMode && (
+                {phase === 'sealed' && crateNumber === 1 && !isChildMode && (
                     <Button
                         label={`Hand to ${child.name}`}
                         icon={Lock}

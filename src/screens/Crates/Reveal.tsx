@@ -8,7 +8,7 @@ import {findMilestone} from '../../entities/diary/exposures';
 import type {Award, Badge} from '../../entities/types';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useCatalog} from '../../hooks/useApp';
-import {useHistory} from '../../hooks/useChild';
+import {useChild, useHistory} from '../../hooks/useChild';
 import {useIsShortScreen} from '../../hooks/useScreenSize';
 import {layout} from '../../styles/layout';
 import {brandColors, radius, spacing} from '../../styles/tokens';
@@ -29,12 +29,23 @@ interface Props {
     isSkipped: boolean;
 }
 
+function getCheer(milestone: number | undefined, isTarget: boolean): string | undefined {
+    const targetCheer = isTarget ? 'You hit your target!' : undefined;
+    if (milestone === undefined) {
+        return targetCheer;
+    }
+    return milestone === 1
+        ? `First try. ${targetCheer ?? 'So brave!'}`
+        : `That's ${milestone} tries. ${targetCheer ?? 'Amazing!'}`;
+}
+
 /** What was in the crate. */
 export function Reveal({award, badge, timeline, isSkipped}: Props) {
     const medalSize = useIsShortScreen() ? 140 : 216;
     const catalog = useCatalog();
     const {awards} = useHistory(award.childId);
     const milestone = useMemo(() => findMilestone(award, awards, catalog), [award, awards, catalog]);
+    const cheer = getCheer(milestone, useChild(award.childId).targetBadgeId === badge.id);
     const appearance = getFrameAppearance(award, badge);
     useAnnouncement(badge.name);
 
@@ -67,9 +78,9 @@ export function Reveal({award, badge, timeline, isSkipped}: Props) {
                 <Text variant="display" tone="white" role="heading" isCentered>
                     {badge.name}
                 </Text>
-                {milestone !== undefined && (
+                {cheer !== undefined && (
                     <Text variant="heading" tone="white" isCentered>
-                        {milestone === 1 ? 'First try. So brave!' : `That's ${milestone} tries. Amazing!`}
+                        {cheer}
                     </Text>
                 )}
                 {award.amount > 0 && (

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {Easing, useReducedMotion, useSharedValue, withTiming} from 'react-native-reanimated';
 import type {Rarity} from '../../entities/types';
 import {useFeedback} from '../../hooks/useFeedback';
@@ -6,6 +6,9 @@ import type {SoundName} from '../../services/device';
 import {BURST_MS, END_MS, type Timeline} from './timeline';
 
 type Phase = 'sealed' | 'shaking' | 'revealing' | 'settled';
+
+/** A small child's tap often lands twice, which must not skip the opening. */
+const DOUBLE_TAP_MS = 300;
 
 const REVEAL_SOUNDS: Record<Rarity, SoundName> = {common: 'reveal', rare: 'revealRare', superRare: 'revealSuperRare'};
 
@@ -22,6 +25,7 @@ export function useOpening(celebration: Rarity): Opening {
     const isMotionReduced = useReducedMotion();
     const playFeedback = useFeedback();
     const timeline = useSharedValue(0);
+    const startedAt = useRef(0);
     const [phase, setPhase] = useState<Phase>('sealed');
     const [isSkipped, setIsSkipped] = useState(false);
     const hasBurst = phase === 'revealing' || phase === 'settled';
@@ -45,17 +49,22 @@ export function useOpening(celebration: Rarity): Opening {
         }
     }, [hasBurst, celebration, playFeedback]);
 
-    function skipToEnd() {
+    function settleOpening() {
         timeline.set(END_MS);
         setIsSkipped(true);
         setPhase('settled');
     }
 
-    return {
-        phase,
-        timeline,
-        isSkipped,
-        skipToEnd,
-        startOpening: isMotionReduced ? skipToEnd : () => setPhase('shaking'),
-    };
+    function startShaking() {
+        startedAt.current = Date.now();
+        setPhase('shaking');
+    }
+
+    function skipToEnd() {
+        if (Date.now() - startedAt.current >= DOUBLE_TAP_MS) {
+            settleOpening();
+        }
+    }
+
+    return {phase, timeline, isSkipped, skipToEnd, startOpening: isMotionReduced ? settleOpening : startShaking};
 }

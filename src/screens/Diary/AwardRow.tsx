@@ -6,6 +6,7 @@ import {BadgeMedal} from '../../components/badges/BadgeMedal';
 import {Crate} from '../../components/Crate';
 import {Text} from '../../components/Text';
 import {getBadgeLabel} from '../../entities/badgeSections';
+import {formatTime} from '../../entities/dates';
 import {EXPOSURE_LABELS, RATING_LABELS} from '../../entities/diary/labels';
 import {isQuestAward} from '../../entities/ledgerSummary';
 import type {Award} from '../../entities/types';
@@ -52,6 +53,7 @@ export function AwardRow({award}: {award: Award}) {
             }
             title={badge ? getBadgeLabel(badge, catalog) : 'Sealed crate'}
             caption={joinCaption([
+                award.state === 'sealed' && formatTime(award.createdAt),
                 award.state === 'voided' && 'Undone',
                 award.exposureLevel && EXPOSURE_LABELS[award.exposureLevel],
                 award.rating && RATING_LABELS[award.rating],

@@ -11,6 +11,7 @@ import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {describeError} from '../../services/describeError';
 import type {FailedOperation} from '../../services/store/appState';
 import {layout} from '../../styles/layout';
+import {KeepBothButton} from './KeepBothButton';
 
 const OPERATION_LABELS: Record<FailedOperation['type'], string> = {
     create: 'New award',
@@ -76,6 +77,7 @@ export function FailedOperationCard({operation}: {operation: FailedOperation}) {
                 <Button {...secondaryChoice} variant="secondary" isCompact style={layout.fill} />
                 <Button {...primaryChoice} isCompact style={layout.fill} />
             </View>
+            {isConflict && <KeepBothButton operation={operation} />}
         </Card>
     );
 }

@@ -13,6 +13,7 @@ import {useNavigation} from '../../hooks/useNavigation';
 import {useBarButton} from '../../hooks/useScreen';
 import {ChildCard} from './ChildCard';
 import {Leaderboards} from './Leaderboards';
+import {NameNotice} from './NameNotice';
 import {SyncNotices} from './SyncNotices';
 
 const VIEW_OPTIONS = [
@@ -46,6 +47,7 @@ export function Home() {
     const header = (
         <>
             <SyncNotices />
+            <NameNotice />
             {hasLeaderboard && <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />}
         </>
     );

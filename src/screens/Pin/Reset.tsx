@@ -25,6 +25,6 @@ export function ResetPin() {
     return email === null ? (
         <NewPinPrompt title="Choose a new PIN, then sign in to confirm" onSubmit={resetWithProvider} />
     ) : (
-        <ResetByEmail onReset={finishReset} />
+        <ResetByEmail email={email} onReset={finishReset} />
     );
 }

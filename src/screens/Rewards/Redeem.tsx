@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {NewPinPrompt} from '../../components/pin/NewPinPrompt';
 import {PinPrompt} from '../../components/pin/PinPrompt';
+import {formatAmount} from '../../entities/currency';
 import type {Redemption} from '../../entities/types';
 import {useServices, useUser} from '../../hooks/useApp';
 import {useChild} from '../../hooks/useChild';
@@ -16,6 +17,7 @@ export function RedeemReward({childId, rewardId}: RouteProps['Rewards/Redeem']) 
     const services = useServices();
     const playFeedback = useFeedback();
     const {hasPin} = useUser();
+    const [hadPin] = useState(hasPin);
     const child = useChild(childId);
     const reward = useReward(childId, rewardId);
     // A change of cost replaces this only after a refusal that says so, never silently between two digits.
@@ -25,6 +27,9 @@ export function RedeemReward({childId, rewardId}: RouteProps['Rewards/Redeem']) 
     useScreenTitle(redemption ? 'Well earned' : undefined);
 
     async function redeemReward(pin: string) {
+        if (!hasPin) {
+            await services.pin.createPin(pin);
+        }
         try {
             setRedemption(await services.rewards.redeemReward({...reward, cost: quotedCost}, pin));
         } catch (error) {
@@ -39,8 +44,13 @@ export function RedeemReward({childId, rewardId}: RouteProps['Rewards/Redeem']) 
     if (redemption) {
         return <Celebration redemption={redemption} child={child} />;
     }
-    if (!hasPin) {
-        return <NewPinPrompt title="First, choose a PIN" onSubmit={pin => services.pin.createPin(pin)} />;
+    if (!hadPin) {
+        return (
+            <NewPinPrompt
+                title={`Choose a PIN to spend ${formatAmount(quotedCost, child.currency)}`}
+                onSubmit={redeemReward}
+            />
+        );
     }
     return (
         <PinPrompt onSubmit={redeemReward}>

@@ -21,7 +21,11 @@ export function RedemptionQuote({reward, child, cost}: {reward: Reward; child: C
                     <PictureCircle imageName={reward.imageName} size={128} />
                 </View>
             )}
-            <Text variant={isShortScreen ? 'heading' : 'title'} role="heading" isCentered numberOfLines={2}>
+            <Text
+                variant={isShortScreen ? 'heading' : 'title'}
+                role="heading"
+                isCentered
+                numberOfLines={isShortScreen ? 2 : undefined}>
                 {reward.title} for {child.name}
             </Text>
             <View style={[layout.row, layout.centered]}>

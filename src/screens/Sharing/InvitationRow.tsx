@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {PictureCircle} from '../../components/PictureCircle';
 import {RowContent} from '../../components/RowContent';
 import {TextButton} from '../../components/TextButton';
@@ -9,6 +9,7 @@ import {useToastedAction} from '../../hooks/useAction';
 import {useRouter, useServices} from '../../hooks/useApp';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useNow} from '../../hooks/useNow';
+import {layout} from '../../styles/layout';
 import {ROLE_DETAILS} from './roles';
 
 function describeExpiry({expiresAt}: Membership, now: Date): string {
@@ -45,7 +46,7 @@ export function InvitationRow({invitation}: {invitation: Membership}) {
                 subtitle={`${ROLE_DETAILS[invitation.role].label} · ${describeExpiry(invitation, now)}`}
                 leading={<PictureCircle imageName="envelope" size={44} />}
             />
-            <View style={styles.actions}>
+            <View style={layout.trailingRow}>
                 <TextButton
                     label="Resend"
                     accessibilityLabel={`Resend to ${email}`}
@@ -61,5 +62,3 @@ export function InvitationRow({invitation}: {invitation: Membership}) {
         </View>
     );
 }
-
-const styles = StyleSheet.create({actions: {flexDirection: 'row', justifyContent: 'flex-end'}});

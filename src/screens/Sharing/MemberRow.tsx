@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import {InitialsAvatar} from '../../components/InitialsAvatar';
 import {RowContent} from '../../components/RowContent';
 import {TextButton} from '../../components/TextButton';
@@ -5,11 +6,14 @@ import {canRevokeMembership} from '../../entities/permissions';
 import type {Child, Membership} from '../../entities/types';
 import {useServices, useUser} from '../../hooks/useApp';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
+import {useIsNarrowScreen} from '../../hooks/useScreenSize';
+import {layout} from '../../styles/layout';
 import {ROLE_DETAILS} from './roles';
 
 export function MemberRow({member, child}: {member: Membership; child: Child}) {
     const {memberships} = useServices();
     const runIfConfirmed = useConfirmedAction();
+    const isNarrowScreen = useIsNarrowScreen();
     const isCurrentUser = useUser().id === member.userId;
     const name = member.displayName ?? 'Member';
     const roleLabel = member.isFamilyOwner ? 'Parent' : ROLE_DETAILS[member.role].label;
@@ -21,14 +25,19 @@ export function MemberRow({member, child}: {member: Membership; child: Child}) {
         );
     }
 
+    const removeButton = !isCurrentUser && canRevokeMembership(child, member) && (
+        <TextButton label="Remove" accessibilityLabel={`Remove ${name}`} isDestructive onPress={revokeMember} />
+    );
+
     return (
-        <RowContent
-            title={isCurrentUser ? `${name} (you)` : name}
-            subtitle={member.email === null ? roleLabel : `${roleLabel}\n${member.email}`}
-            leading={<InitialsAvatar name={name} size={44} />}>
-            {!isCurrentUser && canRevokeMembership(child, member) && (
-                <TextButton label="Remove" accessibilityLabel={`Remove ${name}`} isDestructive onPress={revokeMember} />
-            )}
-        </RowContent>
+        <View>
+            <RowContent
+                title={isCurrentUser ? `${name} (you)` : name}
+                subtitle={member.email === null ? roleLabel : `${roleLabel}\n${member.email}`}
+                leading={<InitialsAvatar name={name} size={44} />}>
+                {!isNarrowScreen && removeButton}
+            </RowContent>
+            {isNarrowScreen && <View style={layout.trailingRow}>{removeButton}</View>}
+        </View>
     );
 }
