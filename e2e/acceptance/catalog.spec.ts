@@ -36,8 +36,8 @@ test('check 6: excluding peanuts removes the peanut badges from the picker', asy
 });
 
 test('check 7: a limited badge leaves the picker when its window was yesterday only', async ({parent, launchApp}) => {
-    const yesterday = DateTime.utc().minus({days: 1}).toISODate();
-    const tomorrow = DateTime.utc().plus({days: 1}).toISODate();
+    const yesterday = DateTime.now().minus({days: 1}).toISODate();
+    const tomorrow = DateTime.now().plus({days: 1}).toISODate();
     await runServerCommand('set-badge-window', 'limited-pumpkin-patch', yesterday, tomorrow);
     await parent.createChild();
     const app = await launchApp(parent);
