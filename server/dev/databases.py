@@ -24,11 +24,15 @@ def replace_database_name(database_url: str, name: str) -> str:
     return f"{url.scheme}://{url.netloc}/{name}?{url.query}".removesuffix("?")
 
 
-def quote_database_name(database_url: str) -> str:
+def get_database_name(database_url: str) -> str:
     name = unquote(urlsplit(database_url).path.removeprefix("/"))
     if not name:
         raise SystemExit(INVALID_URL_MESSAGE)
-    return '"{}"'.format(name.replace('"', '""'))
+    return name
+
+
+def quote_database_name(database_url: str) -> str:
+    return '"{}"'.format(get_database_name(database_url).replace('"', '""'))
 
 
 @asynccontextmanager
@@ -56,10 +60,10 @@ async def connect_or_exit(database_url: str) -> AsyncIterator["asyncpg.Connectio
         await connection.close()
 
 
-async def run_maintenance_statement(database_url: str, statement: str) -> None:
+async def run_maintenance_statement(database_url: str, statement: str, *parameters: object) -> None:
     async with connect_or_exit(replace_database_name(database_url, "postgres")) as connection:
         try:
-            await connection.execute(statement)
+            await connection.execute(statement, *parameters)
         except asyncpg.InsufficientPrivilegeError:
             raise SystemExit(f"PostgreSQL refused {statement}: grant your role CREATEDB with ALTER ROLE.") from None
 
@@ -82,10 +86,19 @@ async def require_create_privilege(database_url: str) -> None:
             raise SystemExit("Your role cannot create tables in this database: name a new database in DATABASE_URL.")
 
 
-async def drop_database(database_url: str) -> None:
+async def terminate_connections(database_url: str) -> None:
+    """End the current role's connections to the database."""
     await run_maintenance_statement(
-        database_url, f"DROP DATABASE IF EXISTS {quote_database_name(database_url)} WITH (FORCE)"
+        database_url,
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user",
+        get_database_name(database_url),
     )
+
+
+async def drop_database(database_url: str) -> None:
+    # WITH (FORCE) is refused to an ordinary role while autovacuum runs in the database.
+    await terminate_connections(database_url)
+    await run_maintenance_statement(database_url, f"DROP DATABASE IF EXISTS {quote_database_name(database_url)}")
 
 
 async def prepare_database(settings: DatabaseSettings) -> None:

@@ -8,6 +8,7 @@ from dev.databases import (
     connect_or_exit,
     create_database_if_missing,
     create_temporary_database,
+    get_database_name,
     prepare_database,
     quote_database_name,
 )
@@ -32,7 +33,7 @@ async def test_malformed_url_is_explained(database_url):
 
 def test_url_without_a_database_name_is_explained():
     with pytest.raises(SystemExit, match=r"^DATABASE_URL is invalid: use the form"):
-        quote_database_name("postgresql://127.0.0.1/")
+        get_database_name("postgresql://127.0.0.1/")
 
 
 async def test_unknown_url_parameter_is_named(settings):
