@@ -15,6 +15,7 @@ from nibblecrate.catalog.service import BadgeUnavailableError
 from nibblecrate.catalog.windows import get_earliest_local_date, get_window
 from nibblecrate.children.access import ChildNotFoundError
 from nibblecrate.children.currency import convert_rounding_up
+from nibblecrate.database import get_current_time
 from nibblecrate.enums import AwardState, BadgeKind
 from nibblecrate.errors import IdConflictError
 
@@ -44,7 +45,9 @@ async def read_stored_award(*, connection: AsyncConnection, body: AwardCreate) -
 def validate_award(*, row: Preconditions, body: AwardCreate) -> None:
     """A queued award records a past event, so a later exclusion or removal of the badge does not reject it."""
     rules.validate_base_amount(base_amount=body.base_amount, currency=body.currency)
-    rules.validate_tasting_date(tasting_date=body.tasting_date, created_at=body.created_at)
+    # Today's date is valid with any createdAt, because a device's clock can be reset while the form is open.
+    if not rules.is_local_date_at(calendar_date=body.tasting_date, timestamp=get_current_time()):
+        rules.validate_tasting_date(tasting_date=body.tasting_date, created_at=body.created_at)
     if row.kind is None or (row.kind is BadgeKind.CUSTOM and not row.was_added):
         raise BadgeUnavailableError(field="badgeId", message=f"{body.badge_id} is not in the child's family catalog")
     if row.kind is BadgeKind.QUEST:

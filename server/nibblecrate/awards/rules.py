@@ -43,6 +43,11 @@ def validate_base_amount(*, base_amount: int, currency: Currency) -> None:
         raise InvalidFieldError(field="baseAmount", message=f"must be at most {max_base_amount} {currency}")
 
 
+def is_local_date_at(*, calendar_date: date, timestamp: datetime) -> bool:
+    """Return whether `timestamp` falls on `calendar_date` in some time zone."""
+    return (timestamp + MIN_UTC_OFFSET).date() <= calendar_date <= (timestamp + MAX_UTC_OFFSET).date()
+
+
 def validate_tasting_date(*, tasting_date: date, created_at: datetime) -> None:
     """`tasting_date` is in the device's time zone, which the server does not know, so every UTC offset is allowed."""
     earliest_date = (created_at + MIN_UTC_OFFSET - MAX_BACKDATING).date()

@@ -1,8 +1,10 @@
 import asyncio
 import json
+from datetime import UTC, datetime
 from pathlib import Path
 
 import pytest
+import time_machine
 
 from dev.client import build_award_body
 from tests.helpers import find_by_id, get_error, get_invalid_fields, get_values
@@ -129,6 +131,14 @@ async def test_queued_award_of_a_food_excluded_meanwhile_is_accepted(parent, chi
 @pytest.mark.parametrize("created_at", ["1970-01-01T00:00:00Z", "2099-06-01T12:00:00Z"])
 async def test_wrong_device_clock_is_accepted(parent, child, created_at):
     assert (await parent.create_award(child, createdAt=created_at))["createdAt"] == created_at
+
+
+@pytest.mark.parametrize("created_at", ["1970-01-01T00:00:00Z", "2099-06-01T12:00:00Z"])
+async def test_todays_tasting_date_is_accepted_with_a_wrong_device_clock(parent, child, created_at):
+    with time_machine.travel(datetime(2026, 3, 10, 12, tzinfo=UTC)):
+        award = await parent.create_award(child, createdAt=created_at, tastingDate="2026-03-10")
+
+    assert award["tastingDate"] == "2026-03-10"
 
 
 @pytest.mark.parametrize("created_at", ["2026-03-10T19:00:00-07:00", "2026-03-10T07:00:00+13:00"])
