@@ -15,13 +15,15 @@ export interface Ranking {
     rank: number;
 }
 
-/** The user's own family comes first. */
+/** The user's own family comes first, then the others by name. */
 export function groupByFamily(children: Child[]): Family[] {
     const families = [...groupItems(children, child => child.familyId)].map(([id, members]) => {
         const isOwn = members[0].role === 'familyOwner';
         return {id, isOwn, title: isOwn ? 'Your family' : `${members[0].familyOwnerName}’s family`, children: members};
     });
-    return [...families.filter(family => family.isOwn), ...families.filter(family => !family.isOwn)];
+    return families.sort(
+        (first, second) => Number(second.isOwn) - Number(first.isOwn) || first.title.localeCompare(second.title),
+    );
 }
 
 function getLifetimePoints(child: Child): number {

@@ -2,14 +2,13 @@ import {type AppLink, parseLink} from '../entities/links';
 import {describeUnsentChanges} from '../entities/wording';
 import type {Services} from '../services/createServices';
 import {describeError} from '../services/describeError';
+import {PENDING_URL_KEY} from '../services/storage/storageKeys';
 import {selectUnsentCount} from '../services/store/selectors';
 import {selectAudience} from './access';
 import {showCrate} from './handOver';
 import type {Router} from './Router';
 
 type LinkTarget = AppLink | {type: 'notification'; childId: string};
-
-const PENDING_URL_KEY = 'pendingLink.v1';
 
 /** Opens links and pressed notifications. One that needs an adult waits until an adult is signed in. */
 export class LinkHandler {

@@ -21,7 +21,7 @@ const ERROR_TEXTS: Record<ErrorCode, string> = {
     mailUnavailable: "We couldn't send the email. Please try again in a moment.",
     serviceUnavailable: SERVER_TROUBLE_TEXT,
     internalError: SERVER_TROUBLE_TEXT,
-    malformedCode: "That doesn't look like a whole code. Please check each character.",
+    malformedCode: 'That code is too short or too long. Please check each character.',
     invalidVerificationCode: "That code isn't right, or it has expired. Check it, or ask for a new one.",
     codeNotFound: 'Code not found',
     alreadyInCatalog: 'Already in your catalogue',

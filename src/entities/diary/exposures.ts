@@ -65,7 +65,8 @@ export function isTaste({exposureLevel}: Award): boolean {
 /** Returns which exposure to its food `award` is, when that is the first, fifth, tenth or fifteenth. */
 export function findMilestone(award: Award, awards: Award[], catalog: CatalogIndex): number | undefined {
     const food = getAwardFood(award, catalog);
-    const oldestFirst = food ? listFoodExposures(awards, food.id, catalog).reverse() : [];
-    const exposureNumber = oldestFirst.findIndex(({id}) => id === award.id) + 1;
+    // Counted in the order of awarding, so that a backdated exposure does not repeat an earlier milestone.
+    const awardsSoFar = awards.slice(awards.findIndex(({id}) => id === award.id));
+    const exposureNumber = food && listFoodExposures(awardsSoFar, food.id, catalog).length;
     return MILESTONES.find(milestone => milestone === exposureNumber);
 }

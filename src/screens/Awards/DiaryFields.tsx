@@ -1,7 +1,6 @@
 import {type Control, useController} from 'react-hook-form';
 import {OptionTileRow, type PictureOption} from '../../components/OptionTileRow';
 import {Section} from '../../components/Section';
-import {SOMETHING_NEW_BADGE_ID} from '../../entities/badgeSections';
 import {isFoodBadge} from '../../entities/diary/exposures';
 import {EXPOSURE_LABELS, RATING_LABELS} from '../../entities/diary/labels';
 import type {Badge} from '../../entities/types';
@@ -24,7 +23,7 @@ const EXPOSURE_OPTIONS = buildOptions(EXPOSURE_LABELS, 'exposure');
 const RATING_OPTIONS = buildOptions(RATING_LABELS, 'rating');
 
 function getNotePlaceholder(badge: Badge): string {
-    if (badge.id === SOMETHING_NEW_BADGE_ID) {
+    if (isFoodBadge(badge) && badge.foodId === null) {
         return 'Add a note: which food was it?';
     }
     return isFoodBadge(badge) ? 'Add a note: how was it prepared?' : 'Add a note';

@@ -45,7 +45,8 @@ export function PackForm({childId, badge, initialNote = '', siblingIds: initialS
     });
     const baseAmount = convertAmount(choice.amount, choice.currency, child.currency, 'up');
     // A dose of vitamins is never assumed to be shared, as the rest of a meal is.
-    const [siblingIds, setSiblingIds] = useState(badge.kind === 'vitamin' ? [] : initialSiblingIds);
+    const isPartOfMeal = badge.kind !== 'vitamin';
+    const [siblingIds, setSiblingIds] = useState(isPartOfMeal ? initialSiblingIds : []);
     const form = useDiaryForm({note: initialNote, exposureLevel: null, rating: null, tastingDate: today});
     const eligibleSiblings = listEligibleSiblings(child, children, badge, catalog, now);
     const siblings = eligibleSiblings.filter(({id}) => siblingIds.includes(id));
@@ -53,7 +54,7 @@ export function PackForm({childId, badge, initialNote = '', siblingIds: initialS
     const seal = useAction(async (details: AwardDetails, addsAnother: boolean) => {
         await sealCrates({child, siblings, badgeId: badge.id, baseAmount, details});
         if (addsAnother) {
-            onAddAnother?.(siblingIds);
+            onAddAnother?.(isPartOfMeal ? siblingIds : initialSiblingIds);
         }
         await (addsAnother ? closeScreen() : closeModal());
     });

@@ -14,6 +14,7 @@ import {useCatalog, useRouter} from '../../hooks/useApp';
 import {useChild, useLedgerSummary} from '../../hooks/useChild';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
+import {useCloseButton, useScreen} from '../../hooks/useScreen';
 import type {ChildProps} from '../../navigation/routeProps';
 import {NoBadgeFound} from './NoBadgeFound';
 
@@ -35,6 +36,7 @@ export function PickBadge({childId}: ChildProps) {
     const searchFoods = useMemo(() => createFoodSearch(catalog.foods), [catalog]);
     const bestMatch = query.trim() === '' ? undefined : searchFoods(query)[0];
     const hiddenFood = bestMatch && child.hiddenFoodIds.includes(bestMatch.id) ? bestMatch : undefined;
+    useCloseButton(useScreen().isModalRoot && meal.sealedCount > 0);
 
     function continueMeal(siblingIds: string[]) {
         setMeal({sealedCount: meal.sealedCount + 1, siblingIds});

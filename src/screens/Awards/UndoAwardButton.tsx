@@ -19,7 +19,7 @@ export function UndoAwardButton({award, child}: {award: Award; child: Child}) {
         if (refusal) {
             const message =
                 refusal === 'insufficientBalance'
-                    ? `It gave ${amount}, and ${child.name} has only ${formatAmount(child.balance, child.currency)} left. Refund a reward first.`
+                    ? `It gave ${amount}, and ${child.name} has ${formatAmount(child.balance, child.currency)} left. Refund a reward first.`
                     : describeErrorCode(refusal);
             return device.dialogs.showMessage({title: "This award can't be undone", message});
         }

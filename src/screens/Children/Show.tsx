@@ -1,11 +1,13 @@
 import Lock from 'lucide-react-native/icons/lock';
 import {useState} from 'react';
+import {AllergenBanner} from '../../components/AllergenBanner';
 import {Button} from '../../components/Button';
 import {CrateBanner} from '../../components/CrateBanner';
 import {ExcludedCrateNotice} from '../../components/ExcludedCrateNotice';
 import {LoadState} from '../../components/LoadState';
 import {OptionTileRow} from '../../components/OptionTileRow';
 import {Screen, ScrollScreen} from '../../components/Screen';
+import {canManageChild} from '../../entities/permissions';
 import {useChild, useHistory} from '../../hooks/useChild';
 import {useHandOver} from '../../hooks/useHandOver';
 import {useNavigation} from '../../hooks/useNavigation';
@@ -51,6 +53,7 @@ export function ShowChild({childId}: ChildProps) {
                 header={
                     <>
                         <ProfileCard child={child} />
+                        {!canManageChild(child) && <AllergenBanner child={child} />}
                         <ExcludedCrateNotice child={child} />
                         <CrateBanner child={child} />
                         <OptionTileRow role="tab" options={SECTION_OPTIONS} value={section} onSelect={setSection} />

@@ -68,14 +68,6 @@ export function CrateStage({child, award, badge, crateNumber, remainingCount, on
             </View>
             <View style={styles.footer}>
                 <Notice tone="danger" message={open.errorMessage} />
-                {phase === 'sealed' && crateNumber === 1 && !isChildMode && (
-                    <Button
-                        label={`Hand to ${child.name}`}
-                        icon={Lock}
-                        variant="crate"
-                        onPress={() => handToChild(true)}
-                    />
-                )}
                 {phase === 'settled' && remainingCount > 0 && (
                     <Button label="Open the next crate" variant="accent" onPress={onNext} />
                 )}
@@ -83,10 +75,22 @@ export function CrateStage({child, award, badge, crateNumber, remainingCount, on
                     <Button label="Hooray!" variant="accent" onPress={closeModal} />
                 )}
             </View>
+            {phase === 'sealed' && !isChildMode && (
+                <Button
+                    label={`Hand to ${child.name}`}
+                    icon={Lock}
+                    variant="crate"
+                    isCompact
+                    style={styles.handOver}
+                    onPress={() => handToChild(true)}
+                />
+            )}
         </>
     );
 }
 
 const styles = StyleSheet.create({
+    // At the top, away from the child's taps on the buttons below.
+    handOver: {position: 'absolute', top: spacing.sm, right: spacing.lg, maxWidth: '70%'},
     footer: {gap: spacing.sm, minHeight: sizes.button, margin: spacing.lg, marginTop: spacing.sm},
 });

@@ -15,7 +15,7 @@ import {brandColors, radius, spacing} from '../../styles/tokens';
 import {CountingAmount} from './CountingAmount';
 import {getFrameAppearance} from './frameAppearance';
 import {Glow} from './Glow';
-import {QuestUpdates} from './QuestUpdates';
+import {GoalUpdates} from './GoalUpdates';
 import {SlideIn} from './SlideIn';
 import {BADGE_END_MS, BURST_MS, COUNT_START_MS, DETAILS_START_MS, type Timeline} from './timeline';
 
@@ -99,7 +99,7 @@ export function Reveal({award, badge, timeline, isSkipped}: Props) {
                         </Text>
                     </View>
                 </View>
-                <QuestUpdates award={award} />
+                <GoalUpdates award={award} />
             </SlideIn>
         </Animated.ScrollView>
     );

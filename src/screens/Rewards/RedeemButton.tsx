@@ -1,5 +1,7 @@
 import {Button} from '../../components/Button';
+import {Text} from '../../components/Text';
 import {formatNumber} from '../../entities/currency';
+import {canManageChild} from '../../entities/permissions';
 import type {Child, Reward} from '../../entities/types';
 import {useAppState, useServices} from '../../hooks/useApp';
 import {useNavigation} from '../../hooks/useNavigation';
@@ -9,6 +11,7 @@ export function RedeemButton({reward, child}: {reward: Reward; child: Child}) {
     const {openScreen} = useNavigation();
     const isOnline = useAppState(state => state.isOnline);
     const missingAmount = reward.cost - child.balance;
+    const missingLabel = `${formatNumber(missingAmount)} more`;
 
     function requestRedemption() {
         return isOnline
@@ -16,10 +19,15 @@ export function RedeemButton({reward, child}: {reward: Reward; child: Child}) {
             : dialogs.showMessage({title: "You're offline", message: 'Redeeming a reward needs a connection.'});
     }
 
-    if (missingAmount > 0) {
+    if (!canManageChild(child)) {
         return (
-            <Button label={`${formatNumber(missingAmount)} more`} isCompact isDisabled onPress={requestRedemption} />
+            <Text variant="label" tone="secondary" isCentered>
+                {missingAmount > 0 ? missingLabel : 'Ask a parent'}
+            </Text>
         );
+    }
+    if (missingAmount > 0) {
+        return <Button label={missingLabel} isCompact isDisabled onPress={requestRedemption} />;
     }
     return (
         <Button label="Redeem" accessibilityLabel={`Redeem ${reward.title}`} isCompact onPress={requestRedemption} />

@@ -9,7 +9,6 @@ import {MAX_COUNTABLE_STARS, StarRows} from '../../components/StarRows';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {formatAmount} from '../../entities/currency';
-import {canManageChild} from '../../entities/permissions';
 import type {Child, Reward} from '../../entities/types';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useIsNarrowScreen} from '../../hooks/useScreenSize';
@@ -76,7 +75,7 @@ export function RewardCard({reward, child, canEdit}: Props & {canEdit: boolean})
             ) : (
                 <View style={summaryStyle}>{summary}</View>
             )}
-            {canManageChild(child) && <RedeemButton reward={reward} child={child} />}
+            <RedeemButton reward={reward} child={child} />
         </Card>
     );
 }
