@@ -69,6 +69,28 @@ describe('a link that is opened while signed out', () => {
         expect(getButton('Mia, 0 points')).toBeOnTheScreen();
     });
 
+    test.each([
+        ['invitation?code=ABCDEFGHJKMN', 'Invitation code', 'ABCDEFGHJKMN'],
+        ['badge?code=AB12CD34', 'Badge code', 'AB12CD34'],
+    ])('keeps %s across a restart', async (path, fieldLabel, expectedCode) => {
+        await launchApp();
+        await openLink(path);
+
+        await launchSignedIn();
+
+        expect(screen.getByLabelText(fieldLabel)).toHaveDisplayValue(expectedCode);
+    });
+
+    test('is resumed only once', async () => {
+        await launchApp();
+        await openLink('invitation?code=ABCDEFGHJKMN');
+        await signIn();
+
+        await launchApp();
+
+        expect(getButton('Mia, 0 points')).toBeOnTheScreen();
+    });
+
     test('resumes a badge preview after sign-in', async () => {
         server.addCustomBadge(parent, {name: 'Super Soup', shareCode: 'AB12CD34'});
         await launchApp();

@@ -59,14 +59,14 @@ describe('the picker', () => {
         expect(listButtonLabels(/^(Carrot|Cheese)$/)).toEqual(['Cheese']);
     });
 
-    test('offers "Something new" for a food that the catalog lacks', async () => {
+    test('offers "Something new" for a food that the catalog lacks, with the query as its note', async () => {
         server.addChild(parent);
         await openPicker();
 
         await typeText('Search foods and badges', 'samphire');
         await pressButtons('Award “Something new”', 'Seal the crate');
 
-        expect(server.database.awards).toMatchObject([{badgeId: 'something-new'}]);
+        expect(server.database.awards).toMatchObject([{badgeId: 'something-new', note: 'samphire'}]);
     });
 
     test('offers no quest badge', async () => {
@@ -88,12 +88,13 @@ describe('the picker', () => {
 });
 
 describe('a limited edition', () => {
-    test('is in the picker with its remaining days', async () => {
+    test('is in the picker with its remaining whole days', async () => {
         server.addChild(parent);
+        closeLimitedWindow(new Date(2027, 0, 16, 12));
 
         await openPicker();
 
-        expect(getButton('Picnic Time')).toHaveTextContent(/12 days left/);
+        expect(getButton('Picnic Time')).toHaveTextContent(/ 2 days left/);
     });
 
     test('can be awarded within its window', async () => {

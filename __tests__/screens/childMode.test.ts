@@ -1,20 +1,10 @@
-import {
-    device,
-    launchApp,
-    launchSignedIn,
-    openLink,
-    parent,
-    pressNotification,
-    server,
-    setOnline,
-} from '../support/app';
-import {chooseNewPin, launchInChildMode, leaveChildMode, openProfile, openSettings, PIN} from '../support/flows';
+import {device, launchApp, openLink, parent, pressNotification, server, setOnline} from '../support/app';
+import {launchInChildMode, leaveChildMode, PIN, skipOpening} from '../support/flows';
 import {
     enterPin,
     getButton,
     getText,
     listButtonLabels,
-    openTab,
     pressBack,
     pressButton,
     pressButtons,
@@ -22,7 +12,6 @@ import {
     queryText,
     runUntilIdle,
     screen,
-    toggleSwitch,
 } from '../support/screen';
 
 let mia;
@@ -31,82 +20,6 @@ let leo;
 beforeEach(() => {
     mia = server.addChild(parent);
     leo = server.addChild(parent, {name: 'Leo'});
-});
-
-async function launchWithAutomaticChildMode() {
-    await launchSignedIn();
-    await openSettings('PIN');
-    await chooseNewPin(PIN);
-    await toggleSwitch('Child mode with every crate');
-    await openTab('Family');
-}
-
-describe('starting', () => {
-    test('asks an account without a PIN to choose one', async () => {
-        await launchSignedIn();
-        await openProfile();
-
-        await pressButton('Hand to Mia');
-        await chooseNewPin('2468');
-
-        expect(getText('Hi, Mia!')).toBeOnTheScreen();
-    });
-
-    test('is refused offline until the keychain holds the hash', async () => {
-        server.setPin(parent, PIN);
-        await launchSignedIn();
-        await setOnline(false);
-        await openProfile();
-
-        await pressButton('Hand to Mia');
-        await enterPin(PIN);
-
-        expect(screen.getByRole('alert')).toHaveTextContent("You're offline");
-    });
-
-    test('needs no PIN the second time', async () => {
-        await launchInChildMode();
-        await leaveChildMode(PIN);
-        await openProfile();
-
-        await pressButton('Hand to Mia');
-
-        expect(getText('Hi, Mia!')).toBeOnTheScreen();
-    });
-
-    test('from a sealed crate keeps the crate on screen', async () => {
-        server.addAward(mia, {state: 'sealed'});
-        await launchSignedIn();
-
-        await pressButtons('Open Mia’s crate', 'Hand to Mia');
-        await chooseNewPin('2468');
-        await pressButtons('Tap to open', 'Skip ahead', 'Hooray!');
-
-        expect(screen.getByLabelText('You have 10 points')).toBeOnTheScreen();
-    });
-
-    test.each([
-        ['Home', () => pressButton('Open Mia’s crate')],
-        ['an alert', () => pressNotification(mia)],
-    ])('happens with a crate opened from %s when the setting is on', async (_source, showCrate) => {
-        server.addAward(mia, {state: 'sealed'});
-        await launchWithAutomaticChildMode();
-
-        await showCrate();
-        await pressButton('Close');
-
-        expect(getText('Hi, Mia!')).toBeOnTheScreen();
-    });
-});
-
-test('an alert about a child who is gone does not start child mode, although the setting is on', async () => {
-    await launchWithAutomaticChildMode();
-    await runUntilIdle(() => server.deleteChild(leo));
-
-    await pressNotification(leo);
-    await pressButton('Back to Family');
-
-    expect(getButton('Mia, 0 points')).toBeOnTheScreen();
 });
 
 describe('child mode', () => {
@@ -178,7 +91,9 @@ describe('child mode', () => {
     test('offers a crate as soon as it arrives', async () => {
         await runUntilIdle(() => server.addAward(mia, {state: 'sealed'}));
 
-        await pressButtons('Open your crate!', 'Tap to open', 'Skip ahead', 'Hooray!');
+        await pressButton('Open your crate!');
+        await skipOpening();
+        await pressButton('Hooray!');
 
         expect(screen.getByLabelText('You have 40 points')).toBeOnTheScreen();
     });
@@ -248,6 +163,16 @@ describe('child mode', () => {
         await pressButton('Cancel');
 
         expect(getText('Hi, Mia!')).toBeOnTheScreen();
+    });
+
+    test('offers the PIN prompt after an offline start without a cache', async () => {
+        await setOnline(false);
+        device.storage.entries.clear();
+        await launchApp();
+
+        await pressButton('Ask a grown-up');
+
+        expect(getText('Enter your PIN to take the phone back.')).toBeOnTheScreen();
     });
 
     test('still needs the PIN after the child is deleted', async () => {

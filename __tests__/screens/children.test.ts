@@ -57,6 +57,15 @@ describe('a new child', () => {
         expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
     });
 
+    test('loses the offline error when the connection returns', async () => {
+        await setOnline(false);
+        await pressButton('Save');
+
+        await setOnline(true);
+
+        expect(screen.queryByRole('alert')).toBeNull();
+    });
+
     test('stays in the form while offline', async () => {
         await setOnline(false);
 

@@ -1,5 +1,5 @@
 import {device, launchSignedIn, parent, server, setOnline} from '../support/app';
-import {launchInChildMode, openProfile, revealCrate, sealCrate} from '../support/flows';
+import {launchInChildMode, openProfile, revealCrate, sealCrate, skipOpening} from '../support/flows';
 import {enableReducedMotion, setAwardRarity} from '../support/libraryMocks';
 import {
     advanceTime,
@@ -9,6 +9,7 @@ import {
     pressButton,
     pressButtons,
     pressButtonTwice,
+    queryButton,
     queryText,
     runUntilIdle,
     screen,
@@ -68,9 +69,18 @@ describe('the reveal', () => {
     test('skips to its end at a second tap', async () => {
         await launchWithCrate();
 
-        await pressButtons('Open Mia’s crate', 'Tap to open', 'Skip ahead');
+        await pressButton('Open Mia’s crate');
+        await skipOpening();
 
         expect(getButton('Hooray!')).toBeOnTheScreen();
+    });
+
+    test('is not skipped by a tap that lands twice', async () => {
+        await launchWithCrate();
+
+        await pressButtons('Open Mia’s crate', 'Tap to open', 'Skip ahead');
+
+        expect(queryButton('Hooray!')).toBeNull();
     });
 
     test('counts a double tap once', async () => {
@@ -136,12 +146,22 @@ describe('the reveal', () => {
         expect(getText(expectedText)).toBeOnTheScreen();
     });
 
+    test('cheers the target', async () => {
+        child.targetBadgeId = 'carrot';
+        await launchWithCrate();
+
+        await revealCrate();
+
+        expect(getText('First try. You hit your target!')).toBeOnTheScreen();
+    });
+
     test('continues with the next crate, oldest first', async () => {
         server.addAward(child, {state: 'sealed', badgeId: 'broccoli'});
         await launchWithCrate({createdAt: '2027-01-10T12:00:00.000Z'});
         await revealCrate();
 
-        await pressButtons('Open the next crate', 'Tap to open', 'Skip ahead');
+        await pressButton('Open the next crate');
+        await skipOpening();
 
         expect(getText('Broccoli Boss')).toBeOnTheScreen();
     });
@@ -183,8 +203,12 @@ describe('a quest', () => {
             expect(getText('A golden crate for Mia!')).toBeOnTheScreen();
         });
 
+        test('does not offer "Hand to" again', () => {
+            expect(queryButton('Hand to Mia')).toBeNull();
+        });
+
         test('reveals its badge without an amount', async () => {
-            await pressButtons('Tap to open', 'Skip ahead');
+            await skipOpening();
 
             expect(getText('Crunch Champion')).toBeOnTheScreen();
             expect(queryText(/^\+/)).toBeNull();

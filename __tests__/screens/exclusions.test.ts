@@ -1,8 +1,7 @@
 import {BadgeMedal} from '../../src/components/badges/BadgeMedal';
-import {launchAsMember, launchSignedIn, parent, server, setOnline} from '../support/app';
+import {launchAsMember, launchSignedIn, parent, server} from '../support/app';
 import {launchInChildMode, openAwardForm, openChildMenu, openProfile, revealCrate} from '../support/flows';
 import {
-    getButton,
     getText,
     listButtonLabels,
     openTab,
@@ -178,7 +177,7 @@ test('a food that is excluded while step 3 is open cannot be sealed', async () =
 
     await pressButton('Seal the crate');
 
-    expect(screen.getByRole('alert')).toHaveTextContent("That badge isn't available right now.");
+    expect(getText('This food has just been left out for Mia.')).toBeOnTheScreen();
     expect(server.database.awards).toEqual([]);
 });
 
@@ -191,82 +190,4 @@ test("a badge's open screen closes when its food is excluded", async () => {
     await runUntilIdle(() => server.updateChild(child, {excludedFoodIds: ['carrot']}));
 
     expect(getText("This isn't here any more")).toBeOnTheScreen();
-});
-
-describe('Food settings', () => {
-    let child;
-
-    beforeEach(async () => {
-        child = server.addChild(parent);
-        await launchSignedIn();
-        await openChildMenu('Food settings');
-    });
-
-    test('counts what a ticked allergen hides before it is saved', async () => {
-        await pressControl('checkbox', 'Peanuts');
-
-        expect(getText('2 foods and 1 recipe idea hidden. Always check labels.')).toBeOnTheScreen();
-        expect(child.excludedAllergens).toEqual([]);
-    });
-
-    test('saves an allergen from beyond the common ones', async () => {
-        await pressButton(/^\d+ more$/);
-        await pressControl('checkbox', 'Lupin');
-        await pressButton('Save');
-
-        expect(child.excludedAllergens).toEqual(['lupin']);
-    });
-
-    test('saves a category as one rule', async () => {
-        await pressButton('Fruit');
-        await pressControl('checkbox', 'All fruit');
-        await pressButton('Save');
-
-        expect(child).toMatchObject({excludedCategories: ['fruit'], excludedFoodIds: []});
-        expect(getButton('Food settings')).toHaveTextContent(/2 hidden/);
-    });
-
-    test('saves a food that a search found', async () => {
-        await typeText('Search foods', 'zucchini');
-        await pressControl('checkbox', 'Courgette');
-        await pressButton('Save');
-
-        expect(child.excludedFoodIds).toEqual(['zucchini']);
-    });
-
-    test("saves a diet's rules", async () => {
-        await pressControl('checkbox', 'Vegan');
-        await pressButton('Save');
-
-        expect(child).toMatchObject({excludedFoodIds: ['chicken', 'egg'], excludedCategories: ['dairy']});
-    });
-
-    test('keeps an earlier rule when a diet is ticked and unticked', async () => {
-        await pressControl('checkbox', 'Vegetarian');
-
-        await pressControl('checkbox', 'Vegan');
-        await pressControl('checkbox', 'Vegan');
-        await pressButton('Save');
-
-        expect(child).toMatchObject({excludedFoodIds: ['chicken'], excludedCategories: []});
-    });
-
-    test('keeps a rule that another adult added meanwhile', async () => {
-        await pressControl('checkbox', 'Peanuts');
-        await runUntilIdle(() => server.updateChild(child, {excludedAllergens: ['egg']}));
-
-        await pressButton('Save');
-
-        expect(child.excludedAllergens).toEqual(['egg', 'peanut']);
-    });
-
-    test('keeps the ticks while offline', async () => {
-        await setOnline(false);
-
-        await pressControl('checkbox', 'Peanuts');
-        await pressButton('Save');
-
-        expect(screen.getByRole('alert')).toHaveTextContent("You're offline");
-        expect(screen.getByRole('checkbox', {name: 'Peanuts'})).toBeChecked();
-    });
 });

@@ -65,6 +65,14 @@ describe('the list', () => {
         expect(queryButton('Carrot')).toBeNull();
     });
 
+    test('tells sealed crates apart by their time', async () => {
+        server.addAward(child, {state: 'sealed'});
+
+        await openHistory();
+
+        expect(getButton('Sealed crate')).toHaveTextContent(/18:00 · Alex/);
+    });
+
     test('says when nothing matches', async () => {
         server.addAward(child);
         await openHistory();

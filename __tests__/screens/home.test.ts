@@ -9,6 +9,7 @@ import {
     pressButton,
     pressButtons,
     pressControl,
+    queryButton,
     runUntilIdle,
     screen,
     typeText,
@@ -104,6 +105,18 @@ describe('the list of children', () => {
     });
 });
 
+test('Home asks for a name until the one taken from the address is replaced', async () => {
+    server.addChild(server.addUser('newcomer', {displayName: 'Sam.obrien84'}));
+    await launchSignedIn('newcomer');
+
+    await pressButton('Add name');
+    await typeText('Name', 'Dad');
+    await pressButton('Save');
+
+    expect(getButton('Mia, 0 points')).toBeOnTheScreen();
+    expect(queryButton('Add name')).toBeNull();
+});
+
 describe('the leaderboard', () => {
     test('ranks by lifetime total at 20 points a star, in each currency', async () => {
         server.addChild(parent, {balance: 50, lifetimeTotal: 50});
@@ -188,6 +201,7 @@ describe('a note that another member changed meanwhile', () => {
     test.each([
         ['Keep mine', 'Roasted'],
         ['Keep theirs', 'Boiled'],
+        ['Keep both', 'Boiled\nRoasted'],
     ])('is settled by "%s"', async (choice, expectedNote) => {
         await pressButton(choice);
 

@@ -1,16 +1,6 @@
 import {device, launchApp, launchSignedIn, parent, server, setOnline} from '../support/app';
 import {chooseNewPin, openSettings, PIN} from '../support/flows';
-import {
-    advanceTime,
-    enterPin,
-    getButton,
-    getText,
-    pressButton,
-    pressButtons,
-    queryText,
-    screen,
-    typeText,
-} from '../support/screen';
+import {advanceTime, enterPin, getButton, getText, pressButton, queryText, screen, typeText} from '../support/screen';
 
 function getStoredPin() {
     return server.database.findAccount(parent.id).pin;
@@ -23,10 +13,10 @@ async function openPinPrompt() {
 }
 
 async function resetPinByEmail(getCode) {
-    await pressButtons('Forgot PIN', 'Email me a code');
-    await typeText('Reset code', getCode());
-    await pressButton('Continue');
+    await pressButton('Forgot PIN');
     await chooseNewPin('2468');
+    await typeText('Reset code', getCode());
+    await pressButton('Save new PIN');
 }
 
 function getEmailedCode() {
@@ -128,7 +118,7 @@ describe('the lockout after five wrong entries', () => {
 });
 
 describe('"Forgot PIN"', () => {
-    test('returns to the code field after a wrong code', async () => {
+    test('stays on the code field after a wrong code', async () => {
         await openPinPrompt();
 
         await resetPinByEmail(() => 'ZZZZZZZZ');

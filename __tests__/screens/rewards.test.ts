@@ -169,6 +169,17 @@ describe('redeeming', () => {
         expect(server.database.redemptions).toHaveLength(1);
     });
 
+    test('celebrates without a stale balance when the pull after it fails', async () => {
+        server.areLiveUpdatesEnabled = false;
+        server.network.failNextRequest('GET /sync');
+
+        await pressButton('Redeem Park trip');
+        await enterPin(PIN);
+
+        expect(getText('Park trip is yours, Mia!')).toBeOnTheScreen();
+        expect(queryText(/30 points/)).toBeNull();
+    });
+
     describe('a reward whose cost changes during the PIN entry', () => {
         beforeEach(async () => {
             await pressButton('Redeem Park trip');
@@ -190,14 +201,14 @@ describe('redeeming', () => {
     });
 });
 
-test('the first redemption starts with the choice of a PIN', async () => {
+test('the first redemption needs only the choice of a PIN', async () => {
     server.addReward(child);
     await openShop();
     await pressButton('Redeem Park trip');
 
     await chooseNewPin('2468');
 
-    expect(getText('Enter your PIN to spend 25 points.')).toBeOnTheScreen();
+    expect(getText('Park trip is yours, Mia!')).toBeOnTheScreen();
 });
 
 describe('a refund', () => {

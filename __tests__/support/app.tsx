@@ -1,5 +1,6 @@
 /** Runs the whole app on the navigation library's mock, with a new server, device and clock for each test. */
 import './libraryMocks';
+import './textGuard';
 import {render} from '@testing-library/react-native';
 import {ApplicationMock, mockNativeComponents} from 'react-native-navigation/Mock';
 import {createFakeDevice} from '../../dev/fakes/createFakeDevice';

@@ -1,6 +1,6 @@
 /** Sequences of taps that several test files share. They are about a child named Mia. */
 import {launchSignedIn, parent, server} from './app';
-import {enterPin, openTab, pressButton, pressButtons, pressControl, pressElement, screen} from './screen';
+import {advanceTime, enterPin, openTab, pressButton, pressButtons, pressControl, pressElement, screen} from './screen';
 
 export const PIN = '1234';
 
@@ -17,10 +17,14 @@ export async function openChildMenu(...names) {
     await pressButtons('More', ...names);
 }
 
+/** A badge can be both among the shortcuts and in its category. */
+export function pickBadge(badgeLabel) {
+    return pressElement(screen.getAllByRole('button', {name: badgeLabel})[0]);
+}
+
 export async function openAwardForm(badgeLabel) {
     await pressButton('Award Mia a badge');
-    // A badge can be both among the shortcuts and in its category.
-    await pressElement(screen.getAllByRole('button', {name: badgeLabel})[0]);
+    await pickBadge(badgeLabel);
 }
 
 export async function sealCrate(badgeLabel) {
@@ -28,8 +32,16 @@ export async function sealCrate(badgeLabel) {
     await pressButton('Seal the crate');
 }
 
-export function revealCrate() {
-    return pressButtons('Open Mia’s crate', 'Tap to open', 'Skip ahead');
+/** Taps the sealed crate, and taps again once that no longer counts as a double tap. */
+export async function skipOpening() {
+    await pressButton('Tap to open');
+    await advanceTime(300);
+    await pressButton('Skip ahead');
+}
+
+export async function revealCrate() {
+    await pressButton('Open Mia’s crate');
+    await skipOpening();
 }
 
 export async function launchInChildMode() {
