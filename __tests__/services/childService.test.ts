@@ -50,6 +50,19 @@ test("saving exclusions keeps another member's allergen that was not pulled yet"
     expect(child.excludedAllergens).toEqual(['peanut', 'egg']);
 });
 
+test('saving exclusions keeps an allergen that another member saves at the same moment', async () => {
+    const {server, app, child} = await setUpFamily();
+    const request = server.network.holdNextRequest('PATCH /children/{id}');
+    const update = app.children.updateExclusions(child.id, noExclusions, eggExclusions);
+    await request.arrival;
+
+    server.updateChild(child, {excludedAllergens: ['peanut']});
+    request.release();
+    await update;
+
+    expect(child.excludedAllergens).toEqual(['peanut', 'egg']);
+});
+
 test("exclusions are not saved when the server's rules cannot be read", async () => {
     const {server, app, child} = await setUpFamily();
     server.network.dropNextRequest('GET /sync');
@@ -102,6 +115,16 @@ test('two foods pinned at once are both kept', async () => {
     await Promise.all(['carrot', 'egg'].map(foodId => app.children.setFoodPinned(child.id, foodId, true)));
 
     expect(app.getState().children[0].pinnedFoodIds).toEqual(['carrot', 'egg']);
+});
+
+test("pinning a food keeps another member's pin that was not pulled yet", async () => {
+    const {server, app, child} = await setUpFamily();
+    server.areLiveUpdatesEnabled = false;
+    server.updateChild(child, {pinnedFoodIds: ['egg']});
+
+    await app.children.setFoodPinned(child.id, 'carrot', true);
+
+    expect(child.pinnedFoodIds).toEqual(['egg', 'carrot']);
 });
 
 test('a deleted child leaves the store', async () => {

@@ -38,6 +38,7 @@ class ErrorCode(StrEnum):
     COST_CHANGED = "costChanged"
     REWARD_ARCHIVED = "rewardArchived"
     NOTE_CONFLICT = "noteConflict"
+    REVISION_CONFLICT = "revisionConflict"
     ID_CONFLICT = "idConflict"
     CURRENCY_SWITCH_BLOCKED = "currencySwitchBlocked"
     ENTRY_BEFORE_CURRENCY_SWITCH = "entryBeforeCurrencySwitch"

@@ -1,6 +1,6 @@
 import {areExclusionsEqual, rebaseExclusions} from '../entities/exclusions';
 import type {Child, Exclusions, HiddenItems, Schemas} from '../entities/types';
-import {ApiError} from './errors';
+import {ApiError, hasErrorCode} from './errors';
 import {Mutex} from './Mutex';
 import type {SessionManager} from './session/SessionManager';
 import type {UserSession} from './session/UserSession';
@@ -8,6 +8,9 @@ import {applyChild, findRecord, removeChild} from './sync/serverState';
 
 export type NewChild = Omit<Schemas['ChildCreate'], 'id'>;
 export type ChildChanges = Schemas['ChildUpdate'];
+type ChangeBuilder = (latest: Child) => ChildChanges;
+
+const MAX_UPDATE_ATTEMPTS = 3;
 
 export interface ChildService {
     createChild(newChild: NewChild): Promise<Child>;
@@ -46,6 +49,23 @@ async function fetchChild({api}: UserSession, childId: string): Promise<Child> {
     return child;
 }
 
+/** Bases the changes on the server's child, and starts again when another write precedes them. */
+async function sendRebasedChanges(session: UserSession, childId: string, buildChanges: ChangeBuilder): Promise<void> {
+    for (let attemptCount = 1; ; attemptCount += 1) {
+        const latest = await fetchChild(session, childId);
+        try {
+            return await sendChildChanges(session, childId, {
+                ...buildChanges(latest),
+                expectedRevision: latest.revision,
+            });
+        } catch (error) {
+            if (!hasErrorCode(error, 'revisionConflict') || attemptCount === MAX_UPDATE_ATTEMPTS) {
+                throw error;
+            }
+        }
+    }
+}
+
 export function createChildService(sessions: SessionManager): ChildService {
     // Quick taps on switches and pins have to reach the server in order, each based on the result of the last.
     const updateMutex = new Mutex();
@@ -55,12 +75,16 @@ export function createChildService(sessions: SessionManager): ChildService {
         await updateMutex.runExclusive(() => sendChildChanges(session, childId, changes));
     }
 
+    async function updateLatestChild(childId: string, buildChanges: ChangeBuilder): Promise<void> {
+        const session = sessions.getSession();
+        await updateMutex.runExclusive(() => sendRebasedChanges(session, childId, buildChanges));
+    }
+
     return {
         updateChild,
         async updateExclusions(childId, base, draft) {
             if (!areExclusionsEqual(base, draft)) {
-                const latest = await fetchChild(sessions.getSession(), childId);
-                await updateChild(childId, rebaseExclusions(base, draft, latest));
+                await updateLatestChild(childId, latest => rebaseExclusions(base, draft, latest));
             }
         },
         async createChild(newChild) {
@@ -83,13 +107,10 @@ export function createChildService(sessions: SessionManager): ChildService {
             );
         },
         setTargetBadge: (childId, targetBadgeId) => updateChild(childId, {targetBadgeId}),
-        async setFoodPinned(childId, foodId, isPinned) {
-            const session = sessions.getSession();
-            await updateMutex.runExclusive(() => {
-                const currentIds = findRecord(session.cache.state, childId)?.child.pinnedFoodIds ?? [];
-                const otherIds = currentIds.filter(id => id !== foodId);
-                return sendChildChanges(session, childId, {pinnedFoodIds: isPinned ? [...otherIds, foodId] : otherIds});
-            });
-        },
+        setFoodPinned: (childId, foodId, isPinned) =>
+            updateLatestChild(childId, ({pinnedFoodIds}) => {
+                const otherIds = pinnedFoodIds.filter(id => id !== foodId);
+                return {pinnedFoodIds: isPinned ? [...otherIds, foodId] : otherIds};
+            }),
     };
 }

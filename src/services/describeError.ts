@@ -34,6 +34,7 @@ const ERROR_TEXTS: Record<ErrorCode, string> = {
     costChanged: 'The cost of this reward has just changed. Please take another look.',
     rewardArchived: "This reward isn't in the shop any more.",
     noteConflict: 'Someone else changed this note at the same time.',
+    revisionConflict: 'Someone else is making changes too. Please try again.',
     idConflict: UNEXPECTED_TEXT,
     currencySwitchBlocked: 'To switch between points and stars, first open every crate and spend the balance.',
     entryBeforeCurrencySwitch: "This is from before the switch between points and stars, so it can't be undone.",

@@ -65,6 +65,9 @@ class ChildUpdate(ApiModel):
     pinned_food_ids: FoodIds = create_omittable_field()
     clean_plate_enabled: bool = create_omittable_field()
     leaderboard_enabled: bool = create_omittable_field()
+    expected_revision: int | None = Field(
+        default=None, description="The revision that the changes were based on. Any other stored revision is a 409."
+    )
 
 
 class ChildRead(HiddenItemsRead):

@@ -26,6 +26,10 @@ class CurrencySwitchBlockedError(ConflictError):
     error_code = ErrorCode.CURRENCY_SWITCH_BLOCKED
 
 
+class RevisionConflictError(ConflictError):
+    error_code = ErrorCode.REVISION_CONFLICT
+
+
 async def switch_currency(*, session: AsyncSession, child: Child, currency: Currency) -> None:
     if child.balance > 0:
         raise CurrencySwitchBlockedError(f"balance must be 0 to switch currency, not {child.balance}")
@@ -68,9 +72,11 @@ async def validate_added_foods(*, session: AsyncSession, child: Child, body: Chi
 async def update_child(*, session: AsyncSession, catalog: Catalog, access: ChildAccess, body: ChildUpdate) -> None:
     """Apply `body`, and drop the target and pinned foods that are now hidden. The caller holds the child's lock."""
     child = access.child
-    changes = body.model_dump(exclude_unset=True)
+    changes = body.model_dump(exclude_unset=True, exclude={"expected_revision"})
     if not CARER_FIELDS.issuperset(changes):
         access.require_role(ChildRole.OWNER)
+    if body.expected_revision not in (None, child.revision):
+        raise RevisionConflictError(f"revision {child.revision} differs from expectedRevision {body.expected_revision}")
     await validate_added_foods(session=session, child=child, body=body)
 
     currency = changes.pop("currency", child.currency)

@@ -58,6 +58,14 @@ async def test_update_changes_only_the_sent_fields(parent, child):
     assert updated_child == child | {"name": "Amelia", "leaderboardEnabled": False, "revision": 2}
 
 
+async def test_carer_may_send_the_expected_revision(carer, child):
+    revision = (await carer.get_child(child))["revision"]
+
+    updated_child = await carer.update_child(child, pinnedFoodIds=["pea"], expectedRevision=revision)
+
+    assert updated_child["pinnedFoodIds"] == ["pea"]
+
+
 async def test_update_refuses_null_for_a_required_field(parent, child):
     assert get_invalid_fields(await parent.patch(f"/children/{child['id']}", {"name": None})) == ["name"]
 

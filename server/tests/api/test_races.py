@@ -46,6 +46,19 @@ async def test_edit_behind_a_revocation_is_refused(queue_behind_lock, parent, co
     assert get_error(response) == (404, "notFound")
 
 
+async def test_exclusions_behind_another_parents_do_not_erase_them(queue_behind_lock, parent, co_parent, child):
+    path = f"/children/{child['id']}"
+    revision = (await parent.get_child(child))["revision"]
+
+    _, response = await queue_behind_lock(
+        parent.patch(path, {"excludedAllergens": ["peanut"], "expectedRevision": revision}),
+        co_parent.patch(path, {"excludedAllergens": ["egg"], "expectedRevision": revision}),
+    )
+
+    assert get_error(response) == (409, "revisionConflict")
+    assert (await parent.get_child(child))["excludedAllergens"] == ["peanut"]
+
+
 async def test_acceptance_behind_the_senders_revocation_is_refused(
     queue_behind_lock, parent, co_parent, stranger, child
 ):

@@ -48,9 +48,13 @@ export const childRoutes = [
         return database.readChild(child.id, user);
     }),
     defineRoute('patch', '/children/{id}', ({database, user, id, body}) => {
-        const isAllowedForCarer = Object.keys(body).every(field => CARER_FIELDS.includes(field));
+        const {expectedRevision, ...changes} = body;
+        const isAllowedForCarer = Object.keys(changes).every(field => CARER_FIELDS.includes(field));
         const child = isAllowedForCarer ? database.readChild(id, user) : database.readManagedChild(id, user);
-        updateChild(database, child.id, body);
+        if (expectedRevision !== undefined && expectedRevision !== child.revision) {
+            throw new ApiError(409, 'revisionConflict');
+        }
+        updateChild(database, child.id, changes);
         return database.readChild(id, user);
     }),
     defineRoute('delete', '/children/{id}', ({database, user, id}) => {
