@@ -137,12 +137,18 @@ def test_food_contains_its_usual_ingredients(foods_by_id, food_id, expected_ids)
         pytest.param({"apple", "carrot", "celery", "radish"}, id="hard"),
         pytest.param({"beef", "cheese", "chicken", "meatball", "sausage"}, id="chunks"),
         pytest.param({"date", "peanut-butter", "raisin"}, id="sticky"),
+        pytest.param({"fish", "peach", "plum"}, id="bones and stones"),
     ],
 )
 def test_choking_hazards_have_a_note(foods, food_ids):
     ids_with_note = {food["id"] for food in foods if food.get("chokingNote")}
 
     assert ids_with_note >= food_ids
+
+
+@pytest.mark.parametrize("food_id", ["banana", "garlic", "soup", "spinach"])
+def test_food_that_is_no_main_hazard_has_no_choking_note(foods_by_id, food_id):
+    assert "chokingNote" not in foods_by_id[food_id]
 
 
 def test_no_choking_note_calls_a_food_safe(foods):
