@@ -11,6 +11,12 @@ test("the user's own family comes first", () => {
     expect(groupByFamily(children).map(({title}) => title)).toEqual(['Your family', 'Sam’s family']);
 });
 
+test('shared families are sorted by name', () => {
+    const children = ['Sam', 'Kim'].map(name => buildChild({familyId: name, role: 'carer', familyOwnerName: name}));
+
+    expect(groupByFamily(children).map(({title}) => title)).toEqual(['Kim’s family', 'Sam’s family']);
+});
+
 test('equal lifetime totals share a rank, at 20 points a star', () => {
     const ranks = listRanks(
         {name: 'Ava', lifetimeTotal: 59, balance: 59},

@@ -125,6 +125,12 @@ describe('step 3', () => {
         expect(server.database.awards).toMatchObject([{state: 'voided'}]);
     });
 
+    test('returns to a picker that closes, rather than cancels, after "Seal and add another"', async () => {
+        await pressButtons('Seal and add another', 'Close');
+
+        expect(getText('1 crate to open!')).toBeOnTheScreen();
+    });
+
     test('keeps the note when the disk is full', async () => {
         await typeText('Note', 'Roasted');
         device.storage.isDiskFull = true;
@@ -191,9 +197,10 @@ describe('warnings', () => {
     });
 
     test.each([
-        [2, ['Award Mia a badge']],
-        [3, ['Award Mia a badge', 'Carrot']],
-    ])('a carer sees the allergens in step %i', async (_step, buttonNames) => {
+        ['the profile', ['Mia']],
+        ['step 2', ['Award Mia a badge']],
+        ['step 3', ['Award Mia a badge', 'Carrot']],
+    ])('a carer sees the allergens in %s', async (_screenName, buttonNames) => {
         await launchAsMember(server.addChild(parent, {excludedAllergens: ['egg', 'peanut']}));
 
         await pressButtons(...buttonNames);

@@ -71,6 +71,17 @@ describe('siblings', () => {
         });
     });
 
+    test('carry over past a vitamin award in the middle of the meal', async () => {
+        await openAwardForm('Carrot');
+        await pressControl('checkbox', 'Also for Leo');
+        await pressButton('Seal and add another');
+        await pickBadge('Vitamins');
+
+        await pressButtons('Seal and add another', 'Broccoli');
+
+        expect(screen.getByRole('checkbox', {name: 'Also for Leo · 1 star'})).toBeChecked();
+    });
+
     test('lose their crates together with Undo', async () => {
         await openAwardForm('Carrot');
         await pressControl('checkbox', 'Also for Leo');

@@ -9,7 +9,6 @@ import {
     skipOpening,
 } from '../support/flows';
 import {
-    enterPin,
     getButton,
     getText,
     openTab,
@@ -52,9 +51,8 @@ describe('starting', () => {
         await openProfile();
 
         await pressButton('Hand to Mia');
-        await enterPin(PIN);
 
-        expect(screen.getByRole('alert')).toHaveTextContent("You're offline");
+        expect(getText('Connect once first')).toBeOnTheScreen();
     });
 
     test('needs no PIN the second time', async () => {

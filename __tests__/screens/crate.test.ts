@@ -155,6 +155,15 @@ describe('the reveal', () => {
         expect(getText('First try. You hit your target!')).toBeOnTheScreen();
     });
 
+    test('shows the way to the cheapest reward that is still out of reach', async () => {
+        [10, 90, 25].forEach(cost => server.addReward(child, {cost}));
+        await launchWithCrate();
+
+        await revealCrate();
+
+        expect(getText(/ to go$/)).toHaveTextContent('15 to go');
+    });
+
     test('continues with the next crate, oldest first', async () => {
         server.addAward(child, {state: 'sealed', badgeId: 'broccoli'});
         await launchWithCrate({createdAt: '2027-01-10T12:00:00.000Z'});
@@ -203,8 +212,8 @@ describe('a quest', () => {
             expect(getText('A golden crate for Mia!')).toBeOnTheScreen();
         });
 
-        test('does not offer "Hand to" again', () => {
-            expect(queryButton('Hand to Mia')).toBeNull();
+        test('offers "Hand to" on that crate too', () => {
+            expect(getButton('Hand to Mia')).toBeOnTheScreen();
         });
 
         test('reveals its badge without an amount', async () => {

@@ -132,7 +132,7 @@ describe('undoing an award', () => {
 
         await pressButtons('Carrot', 'Undo this award');
 
-        expect(device.dialogs.messages[0].message).toMatch('It gave 30 points, and Mia has only 5 points left.');
+        expect(device.dialogs.messages[0].message).toMatch('It gave 30 points, and Mia has 5 points left.');
         expect(award.state).toBe('opened');
     });
 

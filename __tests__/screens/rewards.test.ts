@@ -48,7 +48,7 @@ describe('the shop', () => {
 
         await openProfile('Rewards');
 
-        expect(getText('Park trip')).toBeOnTheScreen();
+        expect(getText('Ask a parent')).toBeOnTheScreen();
         expect(queryButton(/Park trip|Make a reward/)).toBeNull();
     });
 

@@ -52,6 +52,12 @@ test.each([
     expect(findMilestone(awards[0], awards, catalog)).toBe(expectedMilestone);
 });
 
+test('a backdated second exposure does not repeat the first milestone', () => {
+    const awards = [buildAward({tastingDate: '2027-01-01'}), buildAward({tastingDate: '2027-01-13'})];
+
+    expect(findMilestone(awards[0], awards, catalog)).toBeUndefined();
+});
+
 test('a first vitamin award has no milestone', () => {
     const award = buildAward({badgeId: 'vitamins'});
 
