@@ -1,6 +1,6 @@
 import {createEmailAddress, readEmailedCode, readEmailedLink} from '../support/emails';
 import {expect, test} from '../support/fixtures';
-import {requestSignInEmail, signOut} from '../support/flows';
+import {choosePin, enterPin, requestSignInEmail, signOut} from '../support/flows';
 
 test('" Gran@Example.com " by code and "gran@example.com" by link are one account', async ({launchApp}) => {
     const firstApp = await launchApp();
@@ -30,6 +30,26 @@ test('a sign-in link still works after a mail scanner has fetched it', async ({l
     await app.startProcess(linkUrl);
 
     await expect(app.getText('Add your first explorer')).toBeVisible();
+});
+
+test('a forgotten PIN is replaced with an emailed code', async ({launchApp}) => {
+    const address = createEmailAddress();
+    const app = await launchApp();
+    await requestSignInEmail(app, address);
+    await app.startProcess(await readEmailedLink(address));
+    await app.tapControl('Settings', 'link');
+    await app.tapControl('PIN Not set');
+    await choosePin(app, '1234');
+
+    await app.tapControl('PIN Change');
+    await app.tapControl('Forgot PIN');
+    await choosePin(app, '5678');
+    await app.getText('Check your inbox').waitFor();
+    await app.fillField('Reset code', await readEmailedCode(address));
+    await app.tapControl('Save new PIN');
+
+    await enterPin(app, '5678');
+    await expect(app.getText('Choose a new PIN')).toBeVisible();
 });
 
 test('a canceled sign-in stays on the screen with a notice', async ({launchApp}) => {

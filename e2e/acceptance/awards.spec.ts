@@ -50,7 +50,7 @@ for (const {rarity, expectedLabel, expectedBalance} of [
     });
 }
 
-test('check 3: a tap starts the animation, and a second tap skips it', async ({parent, launchApp}) => {
+test('check 3: a tap starts the animation, and a later tap skips it', async ({parent, launchApp}) => {
     await parent.createSealedAward(await parent.createChild());
     const app = await launchApp(parent);
     await app.tapControl('Open Mia’s crate');
@@ -58,6 +58,8 @@ test('check 3: a tap starts the animation, and a second tap skips it', async ({p
     await app.page.clock.pauseAt('2026-03-10T13:00:00Z');
 
     await app.tapControl('Tap to open');
+    await app.getControl('Skip ahead').waitFor();
+    await app.page.clock.runFor(500);
     await app.tapControl('Skip ahead');
 
     await expect(app.getText('+10')).toBeVisible();

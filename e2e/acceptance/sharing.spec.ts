@@ -63,11 +63,16 @@ test("check 10: revoking removes the child from the carer's open Home and storag
     await expect.poll(() => carerApp.readStorage()).not.toContain(mia.id);
 });
 
-test('an invitation link that is opened while signed out resumes after sign-in', async ({parent, launchApp}) => {
+test('an invitation link that is opened while signed out resumes after a restart and sign-in', async ({
+    parent,
+    launchApp,
+}) => {
     const {inviteUrl} = await parent.createInvitation(await parent.createChild());
     const app = await launchApp();
 
     await app.startProcess(inviteUrl);
+    await expect.poll(() => app.readStorage()).toContain(inviteUrl);
+    await app.startProcess();
     await app.tapControl('Continue with Google');
     await app.tapDialogButton('New account');
     await app.tapControl('Accept invitation');

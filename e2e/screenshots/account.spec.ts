@@ -1,5 +1,5 @@
 import {test} from '../support/fixtures';
-import {openProfileMenu} from '../support/flows';
+import {choosePin, openProfileMenu} from '../support/flows';
 import {captureScreen} from './captureScreen';
 
 test('sharing a child', async ({parent, launchApp}) => {
@@ -66,7 +66,7 @@ test('a forgotten PIN', async ({parent, launchApp}) => {
     await captureScreen(app, 'Pin/Change', 'current-pin');
     await app.tapControl('Forgot PIN');
     await captureScreen(app, 'Pin/Reset', 'full');
-    await app.tapControl('Email me a code');
+    await choosePin(app, '5678');
     await app.getText('Check your inbox').waitFor();
     await captureScreen(app, 'Pin/Reset', 'code');
 });

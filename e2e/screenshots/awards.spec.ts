@@ -30,7 +30,8 @@ test('the award flow', async ({launchApp}) => {
 });
 
 test('an award in stars', async ({parent, launchApp}) => {
-    await parent.createChild({name: 'Leo', currency: 'stars', birthYear: new Date().getFullYear() - 4});
+    const leo = await parent.createChild({name: 'Leo', currency: 'stars', birthYear: new Date().getFullYear() - 4});
+    await parent.createReward(leo, 'Train ride', 10);
     const app = await launchApp(parent);
     await app.tapControl('Award Leo a badge');
     await pickBadge(app, 'Grapes');

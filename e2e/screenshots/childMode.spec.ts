@@ -8,6 +8,9 @@ test('child mode', async ({launchApp}) => {
     await openProfile(app, 'Leo');
     await app.tapControl('Hand to Leo');
     await captureScreen(app, 'ChildMode/Start', 'full');
+    await app.enableAirplaneMode();
+    await captureScreen(app, 'ChildMode/Start', 'offline');
+    await app.disableAirplaneMode();
     await enterPin(app, PIN);
     await app.getText('Hi, Leo!').waitFor();
     await captureScreen(app, 'ChildMode/Home', 'full');

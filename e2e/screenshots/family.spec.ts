@@ -1,6 +1,6 @@
 import {DEMO_PARENT, DEMO_THERAPIST} from '../support/Account';
 import {test} from '../support/fixtures';
-import {openProfile, openProfileMenu, signIn} from '../support/flows';
+import {openProfile, signIn} from '../support/flows';
 import {API_URL} from '../support/servers';
 import {captureScreen} from './captureScreen';
 
@@ -73,7 +73,9 @@ test('a therapist with 25 children', async ({launchApp}) => {
     await captureScreen(app, 'Family/Home', 'no-match');
 
     await app.fillField('Search children', 'Mia');
-    await openProfileMenu(app, 'Mia');
+    await openProfile(app, 'Mia', 'Rewards');
+    await captureScreen(app, 'Children/Show', 'carer');
+    await app.tapControl('More');
     await captureScreen(app, 'Children/Manage', 'carer');
     await app.tapControl(/^Food settings/);
     await captureScreen(app, 'Foods/Settings', 'carer');

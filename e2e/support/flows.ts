@@ -93,6 +93,13 @@ export async function enterPin(app: App, pin: string): Promise<void> {
     }
 }
 
+/** On a prompt for a new PIN, which takes it twice. */
+export async function choosePin(app: App, pin: string): Promise<void> {
+    await enterPin(app, pin);
+    await app.getText('Once more').waitFor();
+    await enterPin(app, pin);
+}
+
 /** From Home, on a device where `pin` has not been entered yet. */
 export async function startChildMode(app: App, childName: string, pin: string): Promise<void> {
     await openProfile(app, childName);
