@@ -32,7 +32,7 @@ class FakeIdentityVerifier:
         self.users_by_token = dict(DEMO_USERS)
         self.revoked_tokens: list[str] = []
 
-    async def verify(self, provider: Provider, credential: ProviderCredential) -> VerifiedIdentity:
+    async def verify_credential(self, provider: Provider, credential: ProviderCredential) -> VerifiedIdentity:
         token = credential.identity_token
         subject = hashlib.sha256(token.encode()).hexdigest()[:12]
         email = None if token.startswith(NO_EMAIL_TOKEN_PREFIX) else f"robin.{subject}@example.com"
@@ -46,7 +46,7 @@ class FakeIdentityVerifier:
             apple_refresh_token=credential.authorization_code,
         )
 
-    async def revoke(self, apple_refresh_token: str) -> None:
+    async def revoke_token(self, apple_refresh_token: str) -> None:
         self.revoked_tokens.append(apple_refresh_token)
 
 
@@ -56,7 +56,7 @@ class FakeMailer:
     def __init__(self) -> None:
         self._emails: list[Email] = []
 
-    async def send(self, email: Email) -> None:
+    async def send_email(self, email: Email) -> None:
         self._emails.append(email)
         print(f"\nTo: {email.to}\nSubject: {email.subject}\n\n{email.text}", flush=True)
 

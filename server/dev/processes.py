@@ -31,7 +31,7 @@ class ServerProcess:
         return connect(f"ws://{HOST}:{self.port}/live", proxy=None, open_timeout=REQUEST_TIMEOUT_SECONDS)
 
     @asynccontextmanager
-    async def subscribe(self, session_token: str) -> AsyncIterator[ClientConnection]:
+    async def open_subscription(self, session_token: str) -> AsyncIterator[ClientConnection]:
         """Open the WebSocket, authenticate, and wait for its `ready` message."""
         async with self.connect_websocket() as websocket:
             await websocket.send(json.dumps({"sessionToken": session_token}))

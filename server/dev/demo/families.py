@@ -33,7 +33,9 @@ PARENT_AUTHOR_WEIGHT = 5
 
 
 async def create_demo_user(*, session: AsyncSession, identity_token: str) -> UserRead:
-    identity = await FakeIdentityVerifier().verify(Provider.APPLE, ProviderCredential(identity_token=identity_token))
+    identity = await FakeIdentityVerifier().verify_credential(
+        Provider.APPLE, ProviderCredential(identity_token=identity_token)
+    )
     return await read_user(session=session, user_id=await resolve_user_id(session=session, verified_identity=identity))
 
 

@@ -42,7 +42,7 @@ async def reauthenticate_user(*, session: AsyncSession, context: AppContext, use
     await commit_attempt(session=session, settings=context.settings, limit=CODE_ATTEMPTS_PER_ACCOUNT, subject=user_id)
     credential = ProviderCredential(identity_token=body.identity_token, nonce=body.nonce)
     try:
-        verified_identity = await context.identity_verifier.verify(Provider(body.provider), credential)
+        verified_identity = await context.identity_verifier.verify_credential(Provider(body.provider), credential)
     except InvalidIdentityTokenError as error:
         raise ReauthenticationError(error.message) from error
     identity = await session.get(Identity, (verified_identity.provider, verified_identity.subject))

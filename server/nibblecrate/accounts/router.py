@@ -19,7 +19,7 @@ async def delete_account(
     caller: CallerDep, session: SessionDep, context: ContextDep, background_tasks: BackgroundTasks
 ) -> None:
     for apple_refresh_token in await deletion.delete_account(session=session, caller=caller):
-        background_tasks.add_task(context.identity_verifier.revoke, apple_refresh_token)
+        background_tasks.add_task(context.identity_verifier.revoke_token, apple_refresh_token)
 
 
 @router.put("/pin", status_code=HTTPStatus.NO_CONTENT)

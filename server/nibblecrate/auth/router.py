@@ -50,5 +50,5 @@ async def sign_in_with_provider(
     provider: ProviderName, body: ProviderSignIn, session: SessionDep, context: ContextDep
 ) -> SessionRead:
     credential = ProviderCredential(**body.model_dump())
-    verified_identity = await context.identity_verifier.verify(Provider(provider), credential)
+    verified_identity = await context.identity_verifier.verify_credential(Provider(provider), credential)
     return await sign_in(session=session, settings=context.settings, verified_identity=verified_identity)

@@ -39,7 +39,9 @@ async def send_verification_code(
     await commit_attempt(session=session, settings=settings, limit=CODE_EMAILS_PER_ADDRESS, subject=email)
     code = generate_code(CODE_LENGTH)
     build_email = EMAIL_BUILDERS[purpose]
-    await context.mailer.send(build_email(to=email, code=code, lifetime=CODE_LIFETIME, public_url=settings.public_url))
+    await context.mailer.send_email(
+        build_email(to=email, code=code, lifetime=CODE_LIFETIME, public_url=settings.public_url)
+    )
     session.add(
         VerificationCode(
             email_digest=compute_digest(settings=settings, text=email),

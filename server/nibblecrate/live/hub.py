@@ -16,7 +16,7 @@ class LiveHub:
         self._subscriptions: dict[UUID, set[Subscription]] = {}
 
     @contextmanager
-    def subscribe(self, recipient_ids: set[UUID]) -> Iterator[Subscription]:
+    def open_subscription(self, recipient_ids: set[UUID]) -> Iterator[Subscription]:
         subscription = Subscription()
         for recipient_id in recipient_ids:
             self._subscriptions.setdefault(recipient_id, set()).add(subscription)

@@ -52,7 +52,7 @@ async def serve_client(*, websocket: WebSocket, context: AppContext) -> None:
     session_id = decode_session_id(settings=context.settings, session_token=session_token)
     async with context.database.sessions() as session:
         caller = await load_caller(session=session, session_id=session_id)
-    with context.live_hub.subscribe({caller.user_id, caller.session_id}) as subscription:
+    with context.live_hub.open_subscription({caller.user_id, caller.session_id}) as subscription:
         await websocket.send_json({"type": "ready"})
         tasks = [
             asyncio.create_task(wait_for_disconnect(websocket)),

@@ -30,5 +30,5 @@ class UndeliverableAddressError(InvalidFieldError):
 
 
 class Mailer(Protocol):
-    async def send(self, email: Email) -> None:
+    async def send_email(self, email: Email) -> None:
         """Deliver `email`, or raise `MailUnavailableError` or `UndeliverableAddressError`."""

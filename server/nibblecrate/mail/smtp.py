@@ -39,7 +39,7 @@ class SmtpMailer:
     def __init__(self, settings: SmtpSettings) -> None:
         self._settings = settings
 
-    async def send(self, email: Email) -> None:
+    async def send_email(self, email: Email) -> None:
         settings = self._settings
         message = build_mime_message(email, sender=settings.sender)
         try:

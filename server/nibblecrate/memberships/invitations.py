@@ -62,7 +62,7 @@ async def send_invitation_email(
     inviter = await read_user(session=session, user_id=user_id)
     await commit_attempt(session=session, settings=settings, limit=INVITATIONS_PER_ACCOUNT, subject=user_id)
     await commit_attempt(session=session, settings=settings, limit=INVITATIONS_PER_ADDRESS, subject=body.email)
-    await context.mailer.send(
+    await context.mailer.send_email(
         build_invitation_email(
             to=body.email,
             code=invite_code,

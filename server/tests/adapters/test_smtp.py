@@ -84,7 +84,7 @@ def build_mailer(port, *, security="none", **settings):
 
 
 async def test_message_has_a_text_and_an_html_alternative(smtp_port, handler):
-    await build_mailer(smtp_port).send(EMAIL)
+    await build_mailer(smtp_port).send_email(EMAIL)
 
     message = handler.get_message()
     assert message.get_content_type() == "multipart/alternative"
@@ -95,7 +95,7 @@ async def test_message_has_a_text_and_an_html_alternative(smtp_port, handler):
 
 
 async def test_message_identifies_its_sender_and_recipient(smtp_port, handler):
-    await build_mailer(smtp_port).send(EMAIL)
+    await build_mailer(smtp_port).send_email(EMAIL)
 
     message = handler.get_message()
     assert (message["From"], message["To"]) == ("Nibblecrate <hi@example.com>", "gran@example.com")
@@ -111,7 +111,7 @@ async def test_message_identifies_its_sender_and_recipient(smtp_port, handler):
     ],
 )
 async def test_non_ascii_subject_arrives_unchanged(smtp_port, handler, subject):
-    await build_mailer(smtp_port).send(replace(EMAIL, subject=subject))
+    await build_mailer(smtp_port).send_email(replace(EMAIL, subject=subject))
 
     assert handler.get_message()["Subject"] == subject
 
@@ -126,27 +126,27 @@ async def test_non_ascii_subject_arrives_unchanged(smtp_port, handler, subject):
     ],
 )
 async def test_subject_cannot_add_a_header(smtp_port, handler, subject, expected_subject):
-    await build_mailer(smtp_port).send(replace(EMAIL, subject=subject))
+    await build_mailer(smtp_port).send_email(replace(EMAIL, subject=subject))
 
     message = handler.get_message()
     assert (message["Subject"], message["Cc"]) == (expected_subject, None)
 
 
 async def test_configured_credentials_authenticate_the_session(smtp_port, handler):
-    await build_mailer(smtp_port, username="mailer", password="smtp-password").send(EMAIL)
+    await build_mailer(smtp_port, username="mailer", password="smtp-password").send_email(EMAIL)
 
     assert handler.is_authenticated is True
 
 
 async def test_wrong_password_is_mail_unavailable(smtp_port):
     with pytest.raises(MailUnavailableError, match="SMTPAuthenticationError"):
-        await build_mailer(smtp_port, username="mailer", password="wrong").send(EMAIL)
+        await build_mailer(smtp_port, username="mailer", password="wrong").send_email(EMAIL)
 
 
 @pytest.mark.parametrize(("security", "server_option"), [("starttls", "tls_context"), ("tls", "implicit_tls_context")])
 async def test_message_is_delivered_over_an_encrypted_connection(handler, trusted_tls_context, security, server_option):
     async with serve_smtp(handler, **{server_option: trusted_tls_context}) as port:
-        await build_mailer(port, security=security).send(EMAIL)
+        await build_mailer(port, security=security).send_email(EMAIL)
 
     assert handler.get_message()["Subject"] == "Hello"
 
@@ -156,20 +156,20 @@ async def test_untrusted_certificate_is_mail_unavailable(handler, trusted_tls_co
 
     async with serve_smtp(handler, tls_context=trusted_tls_context) as port:
         with pytest.raises(MailUnavailableError):
-            await build_mailer(port, security="starttls").send(EMAIL)
+            await build_mailer(port, security="starttls").send_email(EMAIL)
 
 
 @pytest.mark.parametrize("security", ["starttls", "tls"])
 async def test_encryption_never_falls_back_to_plaintext(smtp_port, handler, security):
     with pytest.raises(MailUnavailableError):
-        await build_mailer(smtp_port, security=security).send(EMAIL)
+        await build_mailer(smtp_port, security=security).send_email(EMAIL)
 
     assert handler.envelopes == []
 
 
 async def test_unreachable_server_is_mail_unavailable(bound_socket):
     with pytest.raises(MailUnavailableError) as raised:
-        await build_mailer(bound_socket.getsockname()[1], timeout_seconds=1).send(EMAIL)
+        await build_mailer(bound_socket.getsockname()[1], timeout_seconds=1).send_email(EMAIL)
 
     assert (raised.value.status_code, raised.value.error_code) == (503, "mailUnavailable")
 
@@ -178,21 +178,21 @@ async def test_unresponsive_server_is_mail_unavailable(bound_socket):
     bound_socket.listen()
 
     with pytest.raises(MailUnavailableError, match="Timeout"):
-        await build_mailer(bound_socket.getsockname()[1], timeout_seconds=0.05).send(EMAIL)
+        await build_mailer(bound_socket.getsockname()[1], timeout_seconds=0.05).send_email(EMAIL)
 
 
 async def test_temporary_recipient_refusal_is_mail_unavailable(smtp_port, handler):
     handler.recipient_reply = "451 Try again later"
 
     with pytest.raises(MailUnavailableError):
-        await build_mailer(smtp_port).send(EMAIL)
+        await build_mailer(smtp_port).send_email(EMAIL)
 
 
 async def test_permanent_recipient_refusal_names_the_email_field(smtp_port, handler):
     handler.recipient_reply = "550 No such mailbox"
 
     with pytest.raises(UndeliverableAddressError) as raised:
-        await build_mailer(smtp_port).send(EMAIL)
+        await build_mailer(smtp_port).send_email(EMAIL)
 
     assert (raised.value.status_code, raised.value.details["fields"][0]["field"]) == (422, "email")
 
@@ -200,7 +200,7 @@ async def test_permanent_recipient_refusal_names_the_email_field(smtp_port, hand
 @pytest.mark.parametrize("address", ["zoë@example.com", "=?utf-8?q?sam?=@example.com"])
 async def test_address_that_cannot_be_transmitted_verbatim_is_undeliverable(smtp_port, handler, address):
     with pytest.raises(UndeliverableAddressError):
-        await build_mailer(smtp_port).send(replace(EMAIL, to=address))
+        await build_mailer(smtp_port).send_email(replace(EMAIL, to=address))
 
     assert handler.envelopes == []
 
@@ -209,7 +209,7 @@ async def test_failure_is_logged_without_the_recipient(smtp_port, handler, caplo
     handler.recipient_reply = "451 gran@example.com is over quota"
 
     with pytest.raises(MailUnavailableError):
-        await build_mailer(smtp_port).send(EMAIL)
+        await build_mailer(smtp_port).send_email(EMAIL)
 
     assert caplog.messages == [f"SMTP delivery through 127.0.0.1:{smtp_port} failed with SMTPRecipientsRefused"]
 

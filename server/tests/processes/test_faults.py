@@ -131,7 +131,7 @@ async def test_health_reports_an_unavailable_database_until_it_returns(database_
 
 
 async def test_open_socket_is_told_to_pull_after_the_listener_reconnects(database_url, server, parent):
-    async with server.subscribe(parent.session_token) as websocket:
+    async with server.open_subscription(parent.session_token) as websocket:
         await terminate_connections(database_url)
 
         events = [await receive_event(websocket) for _ in range(2)]
@@ -142,7 +142,7 @@ async def test_open_socket_is_told_to_pull_after_the_listener_reconnects(databas
 
 async def test_live_updates_resume_after_connections_were_cut_under_load(database_url, server, parent, child, stranger):
     other_child = await stranger.create_child()
-    async with server.subscribe(stranger.session_token) as websocket:
+    async with server.open_subscription(stranger.session_token) as websocket:
         async with run_load(child, [parent]):
             await terminate_connections(database_url)
         while await receive_event(websocket) != {"type": "notification"}:

@@ -26,14 +26,14 @@ async def test_bad_first_message_closes_the_socket(second_server, message):
 
 
 async def test_carers_award_reaches_the_parent(second_server, parent, carer, child):
-    async with second_server.subscribe(parent.session_token) as websocket:
+    async with second_server.open_subscription(parent.session_token) as websocket:
         await carer.create_award(child)
 
         assert await receive_event(websocket) == {"type": "changed"}
 
 
 async def test_revocation_reaches_the_revoked_carer(second_server, parent, carer):
-    async with second_server.subscribe(carer.session_token) as websocket:
+    async with second_server.open_subscription(carer.session_token) as websocket:
         await revoke_member(parent, carer)
 
         assert await receive_event(websocket) == {"type": "changed"}
@@ -41,21 +41,21 @@ async def test_revocation_reaches_the_revoked_carer(second_server, parent, carer
 
 @pytest.mark.parametrize("path", ["/children/{id}", "/account"])
 async def test_deletion_reaches_the_carer(second_server, parent, carer, child, path):
-    async with second_server.subscribe(carer.session_token) as websocket:
+    async with second_server.open_subscription(carer.session_token) as websocket:
         await parent.delete(path.format(id=child["id"]))
 
         assert await receive_event(websocket) == {"type": "changed"}
 
 
 async def test_new_custom_badge_reaches_the_carer(second_server, parent, carer):
-    async with second_server.subscribe(carer.session_token) as websocket:
+    async with second_server.open_subscription(carer.session_token) as websocket:
         await parent.create_badge()
 
         assert await receive_event(websocket) == {"type": "changed"}
 
 
 async def test_alert_reaches_its_recipient(second_server, parent, carer, child):
-    async with second_server.subscribe(carer.session_token) as websocket:
+    async with second_server.open_subscription(carer.session_token) as websocket:
         award = await parent.create_award(child)
         await receive_event(websocket)
 
@@ -65,7 +65,7 @@ async def test_alert_reaches_its_recipient(second_server, parent, carer, child):
 
 
 async def test_revoked_carer_hears_of_no_later_change(second_server, parent, carer, child):
-    async with second_server.subscribe(carer.session_token) as websocket:
+    async with second_server.open_subscription(carer.session_token) as websocket:
         await revoke_member(parent, carer)
         await receive_event(websocket)
 
@@ -80,7 +80,7 @@ async def test_revoked_carer_hears_of_no_later_change(second_server, parent, car
 
 @pytest.mark.parametrize(("method", "path"), [("POST", "/auth/sign-out"), ("DELETE", "/account")])
 async def test_ended_session_closes_its_socket(second_server, parent, method, path):
-    async with second_server.subscribe(parent.session_token) as websocket:
+    async with second_server.open_subscription(parent.session_token) as websocket:
         await parent.request(method, path)
 
         assert await wait_for_close_code(websocket) == 4401
@@ -88,7 +88,7 @@ async def test_ended_session_closes_its_socket(second_server, parent, method, pa
 
 async def test_sign_out_keeps_the_socket_of_another_device(second_server, sign_in, parent):
     other_device = await sign_in(identity_token=parent.identity_token)
-    async with second_server.subscribe(other_device.session_token) as websocket:
+    async with second_server.open_subscription(other_device.session_token) as websocket:
         await parent.post("/auth/sign-out")
 
         await other_device.create_child()

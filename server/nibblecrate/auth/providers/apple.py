@@ -40,7 +40,7 @@ class AppleVerifier:
             jwks_url=jwks_url, issuers=[ISSUER], audiences=[APP_ID, settings.apple_services_id]
         )
 
-    async def verify(self, credential: ProviderCredential) -> VerifiedIdentity:
+    async def verify_credential(self, credential: ProviderCredential) -> VerifiedIdentity:
         claims = await self._decoder.decode_token(credential.identity_token)
         nonce_hash = hashlib.sha256(credential.nonce.encode()).hexdigest() if credential.nonce else None
         check_nonce(claims, expected_nonce=nonce_hash)
@@ -56,7 +56,7 @@ class AppleVerifier:
             apple_refresh_token=apple_refresh_token,
         )
 
-    async def revoke(self, apple_refresh_token: str) -> None:
+    async def revoke_token(self, apple_refresh_token: str) -> None:
         client_id, _, refresh_token = apple_refresh_token.partition(":")
         form = {"token": refresh_token, "token_type_hint": "refresh_token"}
         try:

@@ -54,7 +54,7 @@ class FacebookVerifier:
         # httpx logs each request URL, and the Graph API takes its tokens in the query string.
         install_query_string_filter()
 
-    async def verify(self, credential: ProviderCredential) -> VerifiedIdentity:
+    async def verify_credential(self, credential: ProviderCredential) -> VerifiedIdentity:
         """Verify a Limited Login JWT (iOS) or an opaque access token (Android)."""
         is_jwt = credential.identity_token.count(".") == 2
         if is_jwt:

@@ -11,7 +11,7 @@ class GoogleVerifier:
     def __init__(self, settings: ProviderSettings, *, jwks_url: str = JWKS_URL) -> None:
         self._decoder = IdTokenDecoder(jwks_url=jwks_url, issuers=ISSUERS, audiences=settings.google_client_ids)
 
-    async def verify(self, credential: ProviderCredential) -> VerifiedIdentity:
+    async def verify_credential(self, credential: ProviderCredential) -> VerifiedIdentity:
         claims = await self._decoder.decode_token(credential.identity_token)
         # Google's SDK may add a nonce of its own, which the app never sees.
         if credential.nonce is not None:

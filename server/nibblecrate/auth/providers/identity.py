@@ -33,8 +33,8 @@ class VerifiedIdentity:
 
 
 class IdentityVerifier(Protocol):
-    async def verify(self, provider: Provider, credential: ProviderCredential) -> VerifiedIdentity:
+    async def verify_credential(self, provider: Provider, credential: ProviderCredential) -> VerifiedIdentity:
         """Return the user of `credential`, or raise `InvalidIdentityTokenError` or `ProviderUnavailableError`."""
 
-    async def revoke(self, apple_refresh_token: str) -> None:
+    async def revoke_token(self, apple_refresh_token: str) -> None:
         """End the user's authorization at Apple. A failure is logged, not raised, so it cannot block a deletion."""

@@ -22,16 +22,16 @@ class CompositeVerifier:
     google: GoogleVerifier
     facebook: FacebookVerifier
 
-    async def verify(self, provider: Provider, credential: ProviderCredential) -> VerifiedIdentity:
+    async def verify_credential(self, provider: Provider, credential: ProviderCredential) -> VerifiedIdentity:
         try:
-            return await self._get_verifier(provider).verify(credential)
+            return await self._get_verifier(provider).verify_credential(credential)
         except (InvalidIdentityTokenError, ProviderUnavailableError) as error:
             # A wrong client id or secret looks like a bad token, so the operator needs the reason for both errors.
             logger.warning("Sign-in with provider %s failed: %s", provider, error)
             raise
 
-    async def revoke(self, apple_refresh_token: str) -> None:
-        await self.apple.revoke(apple_refresh_token)
+    async def revoke_token(self, apple_refresh_token: str) -> None:
+        await self.apple.revoke_token(apple_refresh_token)
 
     def _get_verifier(self, provider: Provider) -> AppleVerifier | GoogleVerifier | FacebookVerifier:
         match provider:

@@ -21,7 +21,7 @@ def set_successful_responses(provider_api):
 
 
 async def verify_credential(verifier, **overrides):
-    return await verifier.verify(Provider.APPLE, build_credential(Provider.APPLE, **overrides))
+    return await verifier.verify_credential(Provider.APPLE, build_credential(Provider.APPLE, **overrides))
 
 
 @pytest.mark.parametrize(
@@ -104,7 +104,7 @@ async def test_failed_code_exchange_is_provider_unavailable(verifier, provider_a
 async def test_refresh_token_is_revoked_by_the_client_that_obtained_it(verifier, provider_api, client_id):
     identity = await verify_credential(verifier, authorization_code="code-1", claims={"aud": client_id})
 
-    await verifier.revoke(identity.apple_refresh_token)
+    await verifier.revoke_token(identity.apple_refresh_token)
 
     assert provider_api.requests[-1].url == REVOCATION_URL
     assert provider_api.get_last_form() == {
@@ -121,7 +121,7 @@ async def test_failed_revocation_is_logged_without_the_token(verifier, provider_
     identity = await verify_credential(verifier, authorization_code="code-1")
     provider_api.responses[REVOCATION_URL] = failure
 
-    await verifier.revoke(identity.apple_refresh_token)
+    await verifier.revoke_token(identity.apple_refresh_token)
 
     assert "Apple refresh token was not revoked" in caplog.text
     assert "refresh-1" not in caplog.text

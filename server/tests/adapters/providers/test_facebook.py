@@ -29,11 +29,13 @@ def set_successful_responses(provider_api):
 
 
 async def test_access_token_gives_the_profile_with_an_unproved_email(verifier):
-    assert await verifier.verify(Provider.FACEBOOK, CREDENTIAL) == EXPECTED_IDENTITY
+    assert await verifier.verify_credential(Provider.FACEBOOK, CREDENTIAL) == EXPECTED_IDENTITY
 
 
 async def test_limited_login_gives_the_same_identity_without_the_graph_api(verifier, provider_api):
-    identity = await verifier.verify(Provider.FACEBOOK, build_credential(Provider.FACEBOOK, claims=PROFILE_FIELDS))
+    identity = await verifier.verify_credential(
+        Provider.FACEBOOK, build_credential(Provider.FACEBOOK, claims=PROFILE_FIELDS)
+    )
 
     assert identity == EXPECTED_IDENTITY
     assert provider_api.requests == []
@@ -41,26 +43,26 @@ async def test_limited_login_gives_the_same_identity_without_the_graph_api(verif
 
 async def test_limited_login_requires_a_nonce(verifier):
     with pytest.raises(InvalidIdentityTokenError, match="nonce is required"):
-        await verifier.verify(Provider.FACEBOOK, build_credential(Provider.FACEBOOK, nonce=None))
+        await verifier.verify_credential(Provider.FACEBOOK, build_credential(Provider.FACEBOOK, nonce=None))
 
 
 async def test_profile_may_have_no_email(verifier, provider_api):
     provider_api.responses[PROFILE_URL] = httpx.Response(200, json={"id": "user-1", "name": "Zoë Park"})
 
-    identity = await verifier.verify(Provider.FACEBOOK, CREDENTIAL)
+    identity = await verifier.verify_credential(Provider.FACEBOOK, CREDENTIAL)
 
     assert identity.email is None
 
 
 async def test_access_token_is_inspected_with_the_app_token(verifier, provider_api):
-    await verifier.verify(Provider.FACEBOOK, CREDENTIAL)
+    await verifier.verify_credential(Provider.FACEBOOK, CREDENTIAL)
 
     params = dict(provider_api.requests[0].url.params)
     assert params == {"input_token": "EAAtoken", "access_token": "1234|facebook-secret"}
 
 
 async def test_profile_request_is_signed_with_the_app_secret(verifier, provider_api):
-    await verifier.verify(Provider.FACEBOOK, CREDENTIAL)
+    await verifier.verify_credential(Provider.FACEBOOK, CREDENTIAL)
 
     assert dict(provider_api.requests[1].url.params) == {
         "fields": "id,name,email",
@@ -83,7 +85,7 @@ async def test_access_token_with_wrong_metadata_is_refused(verifier, provider_ap
     provider_api.responses[DEBUG_TOKEN_URL] = httpx.Response(200, json={"data": TOKEN_METADATA | overrides})
 
     with pytest.raises(InvalidIdentityTokenError, match=expected_reason):
-        await verifier.verify(Provider.FACEBOOK, CREDENTIAL)
+        await verifier.verify_credential(Provider.FACEBOOK, CREDENTIAL)
 
 
 @pytest.mark.parametrize("error_code", [100, 102, 190])
@@ -91,12 +93,12 @@ async def test_graph_error_about_the_token_is_a_refusal(verifier, provider_api, 
     provider_api.responses[DEBUG_TOKEN_URL] = httpx.Response(400, json={"error": {"code": error_code}})
 
     with pytest.raises(InvalidIdentityTokenError):
-        await verifier.verify(Provider.FACEBOOK, CREDENTIAL)
+        await verifier.verify_credential(Provider.FACEBOOK, CREDENTIAL)
 
 
 async def test_access_token_too_long_for_a_url_is_refused(verifier):
     with pytest.raises(InvalidIdentityTokenError):
-        await verifier.verify(Provider.FACEBOOK, ProviderCredential(identity_token="🥕" * 8000))
+        await verifier.verify_credential(Provider.FACEBOOK, ProviderCredential(identity_token="🥕" * 8000))
 
 
 @pytest.mark.parametrize("url", [DEBUG_TOKEN_URL, PROFILE_URL])
@@ -114,7 +116,7 @@ async def test_graph_outage_is_provider_unavailable(verifier, provider_api, url,
     provider_api.responses[url] = failure
 
     with pytest.raises(ProviderUnavailableError):
-        await verifier.verify(Provider.FACEBOOK, CREDENTIAL)
+        await verifier.verify_credential(Provider.FACEBOOK, CREDENTIAL)
 
 
 async def test_log_holds_no_token_or_secret(verifier, provider_api, caplog):
@@ -123,7 +125,7 @@ async def test_log_holds_no_token_or_secret(verifier, provider_api, caplog):
     provider_api.responses[PROFILE_URL] = httpx.Response(400, json={"error": graph_error})
 
     with pytest.raises(InvalidIdentityTokenError):
-        await verifier.verify(Provider.FACEBOOK, CREDENTIAL)
+        await verifier.verify_credential(Provider.FACEBOOK, CREDENTIAL)
 
     assert caplog.messages == [
         'HTTP Request: GET https://graph.facebook.com/debug_token "HTTP/1.1 200 OK"',

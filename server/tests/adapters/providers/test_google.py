@@ -5,7 +5,7 @@ from tests.adapters.providers.tokens import build_credential
 
 
 async def verify_claims(verifier, claims):
-    return await verifier.verify(Provider.GOOGLE, build_credential(Provider.GOOGLE, claims=claims))
+    return await verifier.verify_credential(Provider.GOOGLE, build_credential(Provider.GOOGLE, claims=claims))
 
 
 async def test_name_and_email_come_from_the_token(verifier):

@@ -31,4 +31,4 @@ async def test_email_is_not_configured_as_a_token_provider():
     verifier = create_identity_verifier(build_settings())
 
     with pytest.raises(InvalidIdentityTokenError, match="provider 'email'"):
-        await verifier.verify(Provider.EMAIL, ProviderCredential(identity_token="token"))
+        await verifier.verify_credential(Provider.EMAIL, ProviderCredential(identity_token="token"))
