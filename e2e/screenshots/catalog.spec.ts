@@ -79,6 +79,8 @@ test('recipe ideas', async ({launchApp}) => {
     await captureScreen(app, 'Recipes/List', 'full');
     await firstRecipe.click();
     await captureScreen(app, 'Recipes/Show', 'full');
+    await app.tapControl('Simulate a failure');
+    await captureScreen(app, 'Recipes/Show', 'error');
     await app.tapControl('Back');
 
     await app.enableAirplaneMode();

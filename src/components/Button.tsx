@@ -42,7 +42,7 @@ export function Button(props: Props) {
                     <Text
                         variant={isCompact ? 'subheading' : 'heading'}
                         isCentered
-                        numberOfLines={2}
+                        numberOfLines={isCompact ? 1 : 2}
                         style={[layout.shrink, {color}]}>
                         {label}
                     </Text>

@@ -40,5 +40,5 @@ export function OptionTile({label, imageName, onPress, role, isSelected, isExclu
 
 const styles = StyleSheet.create({
     tile: {flex: 1, gap: 2, paddingVertical: spacing.sm, borderRadius: radius.control},
-    tag: {position: 'absolute', top: -spacing.md, right: -spacing.xs},
+    tag: {position: 'absolute', top: -spacing.sm, right: -spacing.xs},
 });

@@ -1,5 +1,7 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
+import {useIsNarrowScreen} from '../hooks/useScreenSize';
 import {spacing} from '../styles/tokens';
+import {Grid} from './Grid';
 import {OptionTile} from './OptionTile';
 
 export interface PictureOption<Value> {
@@ -16,20 +18,22 @@ interface Props<Value> {
 }
 
 export function OptionTileRow<Value extends string>({options, value, onSelect, role = 'radio'}: Props<Value>) {
+    const columnCount = useIsNarrowScreen() && options.length > 4 ? 3 : options.length;
+
     return (
-        <View role={role === 'tab' ? 'tablist' : 'radiogroup'} style={styles.row}>
-            {options.map(option => (
-                <OptionTile
-                    key={option.value}
-                    role={role}
-                    label={option.label}
-                    imageName={option.imageName}
-                    isSelected={option.value === value}
-                    onPress={() => onSelect(option.value)}
-                />
-            ))}
+        <View role={role === 'tab' ? 'tablist' : 'radiogroup'}>
+            <Grid columnCount={columnCount} gap={spacing.xs}>
+                {options.map(option => (
+                    <OptionTile
+                        key={option.value}
+                        role={role}
+                        label={option.label}
+                        imageName={option.imageName}
+                        isSelected={option.value === value}
+                        onPress={() => onSelect(option.value)}
+                    />
+                ))}
+            </Grid>
         </View>
     );
 }
-
-const styles = StyleSheet.create({row: {flexDirection: 'row', gap: spacing.xs}});

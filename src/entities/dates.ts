@@ -1,13 +1,14 @@
 /** Calendar dates are YYYY-MM-DD strings. They belong to no time zone, and compare as text. */
-import {DateTime} from 'luxon';
+import {DateTime, Settings} from 'luxon';
 import {formatCount} from './wording';
 
-/** With this locale luxon uses its own month and day names rather than `Intl`. The patterns give British order. */
-const LOCALE = 'en-US';
+// With this locale luxon uses its own month and day names, and never loads `Intl`. The patterns give British order.
+Settings.defaultLocale = 'en-US';
+
 const MAX_BACKDATE_DAYS = 30;
 
 function parseDate(date: string): DateTime {
-    return DateTime.fromISO(date, {zone: 'utc', locale: LOCALE});
+    return DateTime.fromISO(date, {zone: 'utc'});
 }
 
 /** `pattern` is made of luxon's format tokens. */
@@ -17,7 +18,7 @@ export function formatDate(date: string, pattern: string): string {
 
 /** Returns the device's time of day at the ISO `timestamp`, such as "18:05". */
 export function formatTime(timestamp: string): string {
-    return DateTime.fromISO(timestamp, {locale: LOCALE}).toFormat('HH:mm');
+    return DateTime.fromISO(timestamp).toFormat('HH:mm');
 }
 
 export function addDays(date: string, days: number): string {

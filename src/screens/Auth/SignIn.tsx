@@ -64,7 +64,12 @@ export function SignIn() {
             <View style={[layout.centered, styles.hero]}>
                 <FullCrate diameter={isShortScreen ? 160 : 290} />
                 <View style={styles.titles}>
-                    <Text variant="hero" role="heading" isCentered numberOfLines={1} adjustsFontSizeToFit>
+                    <Text
+                        variant={isShortScreen ? 'display' : 'hero'}
+                        role="heading"
+                        isCentered
+                        numberOfLines={1}
+                        adjustsFontSizeToFit>
                         Nibblecrate
                     </Text>
                     <Text tone="secondary" isCentered>

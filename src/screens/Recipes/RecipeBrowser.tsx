@@ -54,7 +54,7 @@ export function RecipeBrowser({recipe, child}: {recipe: Recipe; child: Child}) {
             <View style={styles.notices}>
                 <AllergenBanner child={child} />
                 {isYoungChild && <ChokingNotice food={food} />}
-                <Notice message={`From ${recipe.publisher}. Check the ingredients and your labels.`} />
+                <Notice message="Check the ingredients and your labels." />
             </View>
             <View style={layout.fill}>
                 <WebView
