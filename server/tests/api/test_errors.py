@@ -77,7 +77,7 @@ async def test_failed_request_is_rolled_back_on_a_connection_that_was_in_autocom
 
 
 async def test_unexpected_error_reveals_nothing(app, identity_verifier, monkeypatch):
-    monkeypatch.setattr(identity_verifier, "verify", AsyncMock(side_effect=RuntimeError("private detail")))
+    monkeypatch.setattr(identity_verifier, "verify_credential", AsyncMock(side_effect=RuntimeError("private detail")))
     transport = httpx.ASGITransport(app, raise_app_exceptions=False)
 
     async with httpx.AsyncClient(transport=transport, base_url="http://testserver") as http:

@@ -150,6 +150,8 @@ async def test_provider_reset_refuses_the_identity_of_another_account(account_wi
 
 
 async def test_invalid_token_on_reset_is_not_a_401(account_without_email, identity_verifier, monkeypatch):
-    monkeypatch.setattr(identity_verifier, "verify", AsyncMock(side_effect=InvalidIdentityTokenError("expired")))
+    monkeypatch.setattr(
+        identity_verifier, "verify_credential", AsyncMock(side_effect=InvalidIdentityTokenError("expired"))
+    )
 
     assert get_error(await reset_by_provider(account_without_email, "token")) == (422, "invalidIdentityToken")

@@ -107,7 +107,7 @@ async def test_inviting_a_member_is_a_conflict(parent, carer, child):
 
 
 async def test_failed_email_leaves_no_invitation(parent, child, mailer, monkeypatch):
-    monkeypatch.setattr(mailer, "send", AsyncMock(side_effect=MailUnavailableError("connection refused")))
+    monkeypatch.setattr(mailer, "send_email", AsyncMock(side_effect=MailUnavailableError("connection refused")))
 
     response = await parent.post("/memberships", {"childId": child["id"], "email": generate_email(), "role": "carer"})
 

@@ -48,7 +48,7 @@ def sign_in_by_provider(http, identity_verifier, monkeypatch):
             is_email_proved=is_email_proved,
             display_name=None,
         )
-        monkeypatch.setattr(identity_verifier, "verify", AsyncMock(return_value=identity))
+        monkeypatch.setattr(identity_verifier, "verify_credential", AsyncMock(return_value=identity))
         return (await http.post("/auth/google", json={"identityToken": "token"})).json()["user"]
 
     return sign_in_by_provider
@@ -139,7 +139,7 @@ async def test_earlier_code_stays_valid_after_a_resend(email, request_code, veri
 
 
 async def test_unreachable_mail_server_is_a_retryable_error(http, email, mailer, monkeypatch):
-    monkeypatch.setattr(mailer, "send", AsyncMock(side_effect=MailUnavailableError("connection refused")))
+    monkeypatch.setattr(mailer, "send_email", AsyncMock(side_effect=MailUnavailableError("connection refused")))
 
     response = await http.post("/auth/email", json={"email": email})
 
@@ -154,7 +154,7 @@ async def test_unreachable_mail_server_is_a_retryable_error(http, email, mailer,
     ],
 )
 async def test_provider_failure_is_reported(http, identity_verifier, monkeypatch, error, expected_error):
-    monkeypatch.setattr(identity_verifier, "verify", AsyncMock(side_effect=error))
+    monkeypatch.setattr(identity_verifier, "verify_credential", AsyncMock(side_effect=error))
 
     response = await http.post("/auth/facebook", json={"identityToken": "token"})
 

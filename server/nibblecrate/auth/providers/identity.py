@@ -21,7 +21,7 @@ class VerifiedIdentity:
     """A provider's user, keyed by `provider` and `subject`.
 
     `is_email_proved` is true only when the provider vouches that the user controls `email`.
-    `apple_refresh_token` is an opaque value to store and later pass to `IdentityVerifier.revoke`.
+    `apple_refresh_token` is an opaque value to store and later pass to `IdentityVerifier.revoke_token`.
     """
 
     provider: Provider
