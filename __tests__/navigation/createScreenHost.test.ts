@@ -116,6 +116,6 @@ describe('a screen that throws', () => {
 
         await pressButton('Try again');
 
-        expect(getText(/^From Example Kitchen/)).toBeOnTheScreen();
+        expect(getText('Check the ingredients and your labels.')).toBeOnTheScreen();
     });
 });
