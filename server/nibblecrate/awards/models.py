@@ -10,7 +10,7 @@ from nibblecrate.enums import AwardState, ExposureLevel, Rarity, Rating
 
 class Award(HistoryEntry):
     __tablename__ = "awards"
-    __table_args__ = (Index(None, "child_id", "revision"), Index(None, "badge_id", "child_id"))
+    __table_args__ = (Index(None, "child_id", "revision"), Index(None, "badge_id", "child_id", "state", "tasting_date"))
 
     badge_id: Mapped[str] = mapped_column(ForeignKey("badges.id"))
     base_amount: Mapped[int]

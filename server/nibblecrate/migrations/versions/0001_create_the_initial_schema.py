@@ -231,7 +231,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_awards")),
     )
     op.create_index(op.f("ix_awards_awarded_by"), "awards", ["awarded_by"])
-    op.create_index(op.f("ix_awards_badge_id_child_id"), "awards", ["badge_id", "child_id"])
+    op.create_index(
+        op.f("ix_awards_badge_id_child_id_state_tasting_date"),
+        "awards",
+        ["badge_id", "child_id", "state", "tasting_date"],
+    )
     op.create_index(op.f("ix_awards_child_id_revision"), "awards", ["child_id", "revision"])
     op.create_table(
         "memberships",
