@@ -8,7 +8,7 @@ from nibblecrate.catalog.models import Food, Quest, Recipe
 from nibblecrate.children.models import Child
 from nibblecrate.children.schemas import ExclusionRules, HiddenItemsRead
 
-NodeKind = Literal["allergen", "category", "food", "quest", "recipe"]
+NodeKind = Literal["allergen", "category", "food"]
 Node = tuple[NodeKind, str]
 
 
@@ -21,8 +21,19 @@ def get_food_contents(food: Food) -> set[Node]:
     return build_nodes(food_ids=food.contains_food_ids, allergens=food.allergens, categories=[food.category])
 
 
-def get_sorted_ids(nodes: set[Node], kind: NodeKind) -> list[str]:
-    return sorted(node_id for node_kind, node_id in nodes if node_kind == kind)
+class ContentIndex:
+    """Maps each allergen, category and food to the ids of the items that contain it directly."""
+
+    def __init__(self) -> None:
+        self._item_ids: defaultdict[Node, set[str]] = defaultdict(set)
+
+    def add_item(self, item_id: str, contents: set[Node]) -> None:
+        for node in contents:
+            self._item_ids[node].add(item_id)
+
+    def find_item_ids(self, nodes: set[Node]) -> set[str]:
+        """Return the ids of the items that contain any of `nodes`."""
+        return set().union(*(self._item_ids.get(node, ()) for node in nodes))
 
 
 class ExclusionGraph:
@@ -32,20 +43,22 @@ class ExclusionGraph:
     """
 
     def __init__(self, *, foods: Sequence[Food], recipes: Sequence[Recipe], quests: Sequence[Quest]) -> None:
-        self._containers: defaultdict[Node, set[Node]] = defaultdict(set)
+        self._foods = ContentIndex()
+        self._recipes = ContentIndex()
+        self._quests = ContentIndex()
         # A rule for the food peanut, or for its category, is also a rule for the allergen peanut.
         self._implied_rules: defaultdict[Node, set[Node]] = defaultdict(set)
 
         for food in foods:
-            self._add_item(("food", food.id), get_food_contents(food))
+            self._foods.add_item(food.id, get_food_contents(food))
             if food.represents_allergen is not None:
                 for rule in build_nodes(food_ids=[food.id], categories=[food.category]):
                     self._implied_rules[rule].add(("allergen", food.represents_allergen))
         for recipe in recipes:
             contents = build_nodes(food_ids=recipe.food_ids, allergens=recipe.allergens, categories=recipe.categories)
-            self._add_item(("recipe", recipe.id), contents)
+            self._recipes.add_item(recipe.id, contents)
         for quest in quests:
-            self._add_item(("quest", quest.id), build_nodes(food_ids=quest.food_ids))
+            self._quests.add_item(quest.id, build_nodes(food_ids=quest.food_ids))
 
     def resolve_hidden_items(self, *, rules: Child | ExclusionRules, custom_foods: Sequence[Food]) -> HiddenItemsRead:
         rule_nodes = build_nodes(
@@ -55,16 +68,12 @@ class ExclusionGraph:
         hidden: set[Node] = set()
         while frontier:
             hidden |= frontier
-            frontier = set().union(*(self._containers.get(node, ()) for node in frontier)) - hidden
+            frontier = build_nodes(food_ids=self._foods.find_item_ids(frontier)) - hidden
 
         # No item contains a custom food, so one step completes the traversal.
         hidden |= build_nodes(food_ids=[food.id for food in custom_foods if get_food_contents(food) & hidden])
         return HiddenItemsRead(
-            hidden_food_ids=get_sorted_ids(hidden, "food"),
-            hidden_recipe_ids=get_sorted_ids(hidden, "recipe"),
-            hidden_quest_ids=get_sorted_ids(hidden, "quest"),
+            hidden_food_ids=sorted(node_id for kind, node_id in hidden if kind == "food"),
+            hidden_recipe_ids=sorted(self._recipes.find_item_ids(hidden)),
+            hidden_quest_ids=sorted(self._quests.find_item_ids(hidden)),
         )
-
-    def _add_item(self, item: Node, contents: set[Node]) -> None:
-        for node in contents:
-            self._containers[node].add(item)
