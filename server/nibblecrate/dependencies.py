@@ -63,8 +63,8 @@ async def get_client_host(request: Request) -> str:
 ClientHostDep = Annotated[str, Depends(get_client_host)]
 
 
-async def get_catalog(context: ContextDep, session: SessionDep) -> Catalog:
-    return await context.catalog_cache.get_catalog(session)
+async def get_catalog(context: ContextDep, caller: CallerDep, session: SessionDep) -> Catalog:
+    return await context.catalog_cache.get_catalog(session=session, version=caller.catalog_version)
 
 
 CatalogDep = Annotated[Catalog, Depends(get_catalog)]

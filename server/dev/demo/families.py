@@ -107,7 +107,7 @@ async def load_demo_families(*, session: AsyncSession) -> None:
     """Fill a database that has no account yet. Any other database is left as it is."""
     if await session.scalar(select(User.id).limit(1)):
         return
-    catalog = await CatalogCache().get_catalog(session)
+    catalog = await CatalogCache().get_catalog(session=session, version=None)
     parent = await create_demo_user(session=session, identity_token="demo-parent")
     carer = await create_demo_user(session=session, identity_token="demo-carer")
     therapist = await create_demo_user(session=session, identity_token="demo-therapist")

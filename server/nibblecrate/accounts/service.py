@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nibblecrate.accounts.models import Family, User
@@ -9,6 +9,12 @@ from nibblecrate.children.access import is_visible_to
 from nibblecrate.children.revisions import record_change_to_children
 from nibblecrate.enums import Provider
 from nibblecrate.errors import UnauthenticatedError
+
+SELECT_USER = (
+    select(User.__table__, Family.id.label("family_id"), Family.parent_pin_hash.is_not(None).label("has_pin"))
+    .join(Family)
+    .where(User.id == bindparam("user_id"))
+)
 
 
 async def create_account(*, session: AsyncSession, email: str | None, display_name: str, provider: Provider) -> UUID:
@@ -21,11 +27,7 @@ async def create_account(*, session: AsyncSession, email: str | None, display_na
 
 
 async def read_user(*, session: AsyncSession, user_id: UUID) -> UserRead:
-    result = await session.execute(
-        select(User.__table__, Family.id.label("family_id"), Family.parent_pin_hash.is_not(None).label("has_pin"))
-        .join(Family)
-        .where(User.id == user_id)
-    )
+    result = await session.execute(SELECT_USER, {"user_id": user_id})
     row = result.mappings().one_or_none()
     if row is None:
         raise UnauthenticatedError(f"user {user_id} was deleted")

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from nibblecrate.accounts.models import Family
 from nibblecrate.auth.models import UserSession
+from nibblecrate.catalog.models import CatalogVersion
 from nibblecrate.config import Settings
 from nibblecrate.database import get_current_time
 from nibblecrate.errors import UnauthenticatedError
@@ -18,9 +19,9 @@ from nibblecrate.live.events import EventType, publish_event
 SESSION_LIFETIME = timedelta(days=365)
 JWT_ALGORITHM = "HS256"
 
-# Nearly every request runs this statement, so it is built once.
+# Nearly every request runs this statement, so it also reads the catalog's version, which saves a round trip.
 SELECT_CALLER = (
-    select(UserSession.user_id, Family.id)
+    select(UserSession.user_id, Family.id, select(CatalogVersion.version).scalar_subquery())
     .join(Family, Family.owner_user_id == UserSession.user_id)
     .where(UserSession.id == bindparam("session_id"))
 )
@@ -36,6 +37,7 @@ class Caller:
     user_id: UUID
     family_id: UUID
     session_id: UUID
+    catalog_version: UUID | None
 
 
 def get_signing_key(settings: Settings) -> jwt.Key:
@@ -63,8 +65,8 @@ async def load_caller(*, session: AsyncSession, session_id: UUID) -> Caller:
     row = (await session.execute(SELECT_CALLER, {"session_id": session_id})).one_or_none()
     if row is None:
         raise SessionEndedError
-    user_id, family_id = row
-    return Caller(user_id=user_id, family_id=family_id, session_id=session_id)
+    user_id, family_id, catalog_version = row
+    return Caller(user_id=user_id, family_id=family_id, session_id=session_id, catalog_version=catalog_version)
 
 
 async def end_session(*, session: AsyncSession, session_id: UUID) -> None:

@@ -7,7 +7,7 @@ from nibblecrate.auth.models import UserSession
 from nibblecrate.awards.models import Award
 from nibblecrate.badges.models import FamilyBadge
 from nibblecrate.catalog.models import Badge
-from nibblecrate.children.access import is_active_membership_of, select_visible_children_for_update
+from nibblecrate.children.access import is_active_membership_of, select_visible_children
 from nibblecrate.children.models import Child
 from nibblecrate.memberships.models import Membership
 
@@ -44,7 +44,7 @@ NEW_VALUES = {
     if column.name != "revision"
 }
 LOCKED_CHILD = (
-    select_visible_children_for_update(NEW_VALUES["awarded_by"])
+    select_visible_children(NEW_VALUES["awarded_by"], lock=True)
     .with_only_columns(Child.revision)
     .where(Child.id == NEW_VALUES["child_id"], Child.currency_epoch == NEW_VALUES["currency_epoch"])
     .cte("locked_child")

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, union
+from sqlalchemy import any_, bindparam, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nibblecrate.auth.sessions import Caller
@@ -18,19 +18,23 @@ from nibblecrate.errors import InvalidFieldError, LimitExceededError
 
 MAX_CUSTOM_FOODS_PER_FAMILY = 500
 
+FAMILY_FOODS = union(
+    select(FamilyBadge.family_id, Badge.food_id)
+    .join(Badge)
+    .where(FamilyBadge.family_id == any_(bindparam("family_ids"))),
+    select(Food.creator_family_id, Food.id).where(Food.creator_family_id == any_(bindparam("family_ids"))),
+).subquery()
+SELECT_CUSTOM_FOODS = (
+    select(FAMILY_FOODS.c.family_id, Food)
+    .join(Food, Food.id == FAMILY_FOODS.c.food_id)
+    .where(Food.is_custom)
+    .order_by(Food.name, Food.id)
+)
+
 
 async def load_custom_foods(*, session: AsyncSession, family_ids: set[UUID]) -> defaultdict[UUID, list[Food]]:
     """Return, by family id, the custom foods that the family created or received with a badge."""
-    family_foods = union(
-        select(FamilyBadge.family_id, Badge.food_id).join(Badge).where(FamilyBadge.family_id.in_(family_ids)),
-        select(Food.creator_family_id, Food.id).where(Food.creator_family_id.in_(family_ids)),
-    ).subquery()
-    rows = await session.execute(
-        select(family_foods.c.family_id, Food)
-        .join(Food, Food.id == family_foods.c.food_id)
-        .where(Food.is_custom)
-        .order_by(Food.name, Food.id)
-    )
+    rows = await session.execute(SELECT_CUSTOM_FOODS, {"family_ids": list(family_ids)})
     foods_by_family_id = defaultdict(list)
     for family_id, food in rows:
         foods_by_family_id[family_id].append(food)

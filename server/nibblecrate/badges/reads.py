@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nibblecrate.auth.sessions import Caller
@@ -16,6 +16,13 @@ from nibblecrate.links.urls import build_badge_url
 from nibblecrate.schemas import build_schema
 
 IMAGE_PATH = "/badge-images/{token}"
+
+SELECT_FAMILY_BADGES = (
+    select(Badge, FamilyBadge.family_id, FamilyBadge.is_removed)
+    .join(FamilyBadge)
+    .where(FamilyBadge.family_id == any_(bindparam("family_ids")))
+    .order_by(FamilyBadge.created_at, Badge.id)
+)
 
 
 def build_badge_read(
@@ -45,12 +52,7 @@ async def read_custom_badges(
     *, session: AsyncSession, settings: Settings, caller: Caller, family_ids: set[UUID]
 ) -> list[CustomBadgeRead]:
     """Return the badges that the families hold, and those that they once held, which their history may name."""
-    rows = await session.execute(
-        select(Badge, FamilyBadge.family_id, FamilyBadge.is_removed)
-        .join(FamilyBadge)
-        .where(FamilyBadge.family_id.in_(family_ids))
-        .order_by(FamilyBadge.created_at, Badge.id)
-    )
+    rows = await session.execute(SELECT_FAMILY_BADGES, {"family_ids": list(family_ids)})
     holder_ids_by_badge: dict[Badge, list[UUID]] = {}
     for badge, family_id, is_removed in rows:
         holder_ids = holder_ids_by_badge.setdefault(badge, [])

@@ -12,7 +12,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nibblecrate.catalog.exclusions import ExclusionGraph
-from nibblecrate.catalog.models import Badge, CatalogItem, CatalogVersion, Diet, Food, Quest, Recipe
+from nibblecrate.catalog.models import Badge, CatalogItem, Diet, Food, Quest, Recipe
 from nibblecrate.catalog.schemas import BadgeRead, CatalogRead
 from nibblecrate.catalog.windows import get_earliest_local_date, get_window
 from nibblecrate.database import get_current_time
@@ -65,9 +65,8 @@ class CatalogCache:
     def __init__(self) -> None:
         self._catalog: Catalog | None = None
 
-    async def get_catalog(self, session: AsyncSession) -> Catalog:
-        """Return the current catalog. This costs one query unless the catalog or the date has changed."""
-        version = await session.scalar(select(CatalogVersion.version))
+    async def get_catalog(self, *, session: AsyncSession, version: UUID | None) -> Catalog:
+        """Return the catalog. It is loaded on the first call, and again when `version` or the date has changed."""
         local_date = get_earliest_local_date(get_current_time())
         if self._catalog is None or (self._catalog.version, self._catalog.local_date) != (version, local_date):
             self._catalog = Catalog(

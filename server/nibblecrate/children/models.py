@@ -1,9 +1,10 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
+from nibblecrate.accounts.models import Family, User
 from nibblecrate.database import Base, get_current_time
 from nibblecrate.enums import Allergen, Currency, FoodCategory
 
@@ -30,6 +31,11 @@ class Child(Base):
     clean_plate_enabled: Mapped[bool] = mapped_column(default=True)
     leaderboard_enabled: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    family_owner_name: Mapped[str] = column_property(
+        select(User.display_name).where(User.id == Family.owner_user_id, Family.id == family_id).scalar_subquery(),
+        expire_on_flush=False,
+    )
 
 
 class ChildResource(Base):

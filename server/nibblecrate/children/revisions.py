@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, Text, bindparam, func, select
+from sqlalchemy import ColumnElement, Text, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nibblecrate.children.models import Child, HistoryEntry
@@ -17,7 +17,7 @@ JOINED_MEMBER_IDS = (
 )
 # One event for each child keeps every payload far below NOTIFY's limit of 7,999 bytes.
 NOTIFY_MEMBERS = select(build_notify_call(event_type=EventType.CHANGED, joined_recipient_ids=JOINED_MEMBER_IDS)).where(
-    Child.id.in_(bindparam("child_ids"))
+    Child.id == any_(bindparam("child_ids"))
 )
 
 

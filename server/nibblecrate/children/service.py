@@ -1,11 +1,8 @@
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from nibblecrate.accounts.models import Family, User
 from nibblecrate.accounts.service import lock_family
 from nibblecrate.auth.sessions import Caller
 from nibblecrate.badges.foods import load_custom_foods
@@ -25,27 +22,15 @@ from nibblecrate.schemas import build_schema
 MAX_CHILDREN_PER_ACCOUNT = 100
 
 
-async def read_children(
-    *, session: AsyncSession, catalog: Catalog, custom_foods: dict[UUID, list[Food]], accesses: Sequence[ChildAccess]
-) -> list[ChildRead]:
-    family_ids = {access.child.family_id for access in accesses}
-    owners = await session.execute(select(Family.id, User.display_name).join(User).where(Family.id.in_(family_ids)))
-    owner_names = {owner.id: owner.display_name for owner in owners}
-
-    def build_child_read(access: ChildAccess) -> ChildRead:
-        child = access.child
-        hidden_items = catalog.exclusions.resolve_hidden_items(custom_foods=custom_foods[child.family_id], rules=child)
-        return build_schema(
-            ChildRead, child, role=access.role, family_owner_name=owner_names[child.family_id], **dict(hidden_items)
-        )
-
-    return [build_child_read(access) for access in accesses]
+def build_child_read(*, catalog: Catalog, custom_foods: dict[UUID, list[Food]], access: ChildAccess) -> ChildRead:
+    child = access.child
+    hidden_items = catalog.exclusions.resolve_hidden_items(custom_foods=custom_foods[child.family_id], rules=child)
+    return build_schema(ChildRead, child, role=access.role, **dict(hidden_items))
 
 
 async def read_child(*, session: AsyncSession, catalog: Catalog, access: ChildAccess) -> ChildRead:
     custom_foods = await load_custom_foods(session=session, family_ids={access.child.family_id})
-    [child] = await read_children(session=session, catalog=catalog, custom_foods=custom_foods, accesses=[access])
-    return child
+    return build_child_read(catalog=catalog, custom_foods=custom_foods, access=access)
 
 
 async def find_hidden_items(

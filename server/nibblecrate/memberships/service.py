@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import any_, bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nibblecrate.accounts.models import User
@@ -14,6 +14,13 @@ from nibblecrate.memberships.schemas import MembershipRead
 from nibblecrate.notifications.models import Notification
 from nibblecrate.schemas import build_schema
 
+SELECT_MEMBERSHIPS = (
+    select(Membership.__table__, User.display_name, User.email.label("user_email"))
+    .outerjoin(User, User.id == Membership.user_id)
+    .where(Membership.child_id == any_(bindparam("child_ids")))
+    .order_by(Membership.created_at, Membership.id)
+)
+
 
 async def read_memberships(*, session: AsyncSession, accesses: Sequence[ChildAccess]) -> list[MembershipRead]:
     """Return the children's members. Revoked members are included, so that the app can name every award's author.
@@ -21,19 +28,14 @@ async def read_memberships(*, session: AsyncSession, accesses: Sequence[ChildAcc
     Only a child's owners see its invitations and its current members' addresses.
     """
     owned_child_ids = {access.child.id for access in accesses if access.has_role(ChildRole.OWNER)}
-    rows = await session.execute(
-        select(Membership, User.display_name, User.email)
-        .outerjoin(User, User.id == Membership.user_id)
-        .where(Membership.child_id.in_([access.child.id for access in accesses]))
-        .order_by(Membership.created_at, Membership.id)
-    )
+    rows = await session.execute(SELECT_MEMBERSHIPS, {"child_ids": [access.child.id for access in accesses]})
     memberships = []
-    for membership, display_name, user_email in rows:
+    for membership in rows:
         is_owner = membership.child_id in owned_child_ids
         if is_owner or membership.status is not MembershipStatus.INVITED:
             is_email_visible = is_owner and membership.status is not MembershipStatus.REVOKED
-            email = (membership.invited_email or user_email) if is_email_visible else None
-            memberships.append(build_schema(MembershipRead, membership, display_name=display_name, email=email))
+            email = (membership.invited_email or membership.user_email) if is_email_visible else None
+            memberships.append(build_schema(MembershipRead, membership, email=email))
     return memberships
 
 

@@ -38,7 +38,16 @@ async def test_sync_takes_a_fixed_number_of_queries(sign_in, database, family_co
     with record_statements(database) as statements:
         await therapist.get_sync()
 
-    assert len(statements) == 10
+    assert len(statements) == 8
+
+
+async def test_incremental_history_page_takes_five_queries(parent, child, database):
+    award = await parent.create_award(child)
+
+    with record_statements(database) as statements:
+        await parent.get_history(child, after_revision=award["revision"] - 1)
+
+    assert len(statements) == 5
 
 
 async def test_incremental_pull_holds_only_the_changed_rows(parent, child):
