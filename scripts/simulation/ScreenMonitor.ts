@@ -1,6 +1,6 @@
 import type {History} from '../../src/entities/history';
 import type {Award, Child} from '../../src/entities/types';
-import type {AppState} from '../../src/services/store/appState';
+import type {AppState, FailedOperation} from '../../src/services/store/appState';
 import {selectHistory} from '../../src/services/store/selectors';
 import type {Report} from './Report';
 
@@ -9,10 +9,13 @@ export function calculateBalance({awards, redemptions}: Pick<History, 'awards' |
     return redemptions.reduce((total, {state, cost}) => total - (state === 'redeemed' ? cost : 0), earned);
 }
 
-function isValidSuccessor(previous: Award, current: Award | undefined): boolean {
+function isValidSuccessor(previous: Award, current: Award | undefined, failures: FailedOperation[]): boolean {
+    // A refused void shows the cached row again, which is still sealed until the pull that follows.
+    const isVoidRefused =
+        previous.state === 'voided' && failures.some(({type, awardId}) => type === 'void' && awardId === previous.id);
     return (
         current !== undefined &&
-        (current.state !== 'sealed' || previous.state === 'sealed') &&
+        (current.state !== 'sealed' || previous.state === 'sealed' || isVoidRefused) &&
         current.amount === previous.amount &&
         current.rarity === previous.rarity &&
         current.triviaShown === previous.triviaShown
@@ -40,23 +43,26 @@ export class ScreenMonitor {
             const history = selectHistory(state, child.id);
             const lastLedger = this.lastLedgers.get(child.id);
             if (history.isLoaded && (lastLedger?.child !== child || lastLedger.history !== history)) {
-                this.checkLedger(child, history, lastLedger?.history.awards ?? []);
+                this.checkLedger(child, history, lastLedger?.history.awards ?? [], state.failedOperations);
                 this.lastLedgers.set(child.id, {child, history});
             }
         }
     }
 
-    private checkLedger(child: Child, history: History, previousAwards: Award[]): void {
+    private checkLedger(child: Child, history: History, previousAwards: Award[], failures: FailedOperation[]): void {
         const {report, deviceName} = this;
         const awardsById = new Map(history.awards.map(award => [award.id, award]));
         const ledgerBalance = calculateBalance(history);
-        const changedAward = previousAwards.find(award => !isValidSuccessor(award, awardsById.get(award.id)));
+        const changedAward = previousAwards.find(award => !isValidSuccessor(award, awardsById.get(award.id), failures));
         report.countEvent('balances checked');
         report.checkInvariant(awardsById.size === history.awards.length, `${deviceName} shows an award twice`);
         report.checkInvariant(
             child.balance === ledgerBalance && child.balance >= 0,
             `${deviceName} shows balance ${child.balance} beside rows that sum to ${ledgerBalance}`,
         );
-        report.checkInvariant(!changedAward, `${deviceName} lost or changed ${JSON.stringify(changedAward)}`);
+        report.checkInvariant(
+            !changedAward,
+            `${deviceName} changed ${JSON.stringify(changedAward)} to ${JSON.stringify(awardsById.get(changedAward?.id ?? ''))}`,
+        );
     }
 }

@@ -118,3 +118,17 @@ test('an offline void of points that were spent meanwhile fails without a negati
     expect(app.getBalance(child)).toBe(4);
     expect(app.getState().failedOperations).toMatchObject([{type: 'void', error: {errorCode: 'insufficientBalance'}}]);
 });
+
+test('a refused void shows the cached sealed crate until the next pull', async () => {
+    const {server, app, child} = await setUpFamily();
+    const award = await app.awards.createAward({childId: child.id, badgeId: 'carrot', baseAmount: 10});
+    await waitUntilIdle();
+    server.network.failNextRequest('PATCH /awards/{id}', 409, 'insufficientBalance');
+    server.network.holdNextRequest('GET /sync');
+
+    await app.awards.voidAward(award);
+    await waitUntilIdle();
+
+    expect(app.getAwards(child)).toMatchObject([{state: 'sealed'}]);
+    expect(app.getState().failedOperations).toMatchObject([{type: 'void'}]);
+});
