@@ -28,6 +28,8 @@ function buildBundle(platform: string): void {
         '--dev=false',
         // Xcode and Gradle do not minify for Hermes either.
         '--minify=false',
+        // Metro's cache key leaves out babel.config.js, so a cached build can have the wrong size.
+        '--reset-cache',
         `--bundle-output=${bundlePath}`,
         `--sourcemap-output=${sourceMapPath}`,
         `--assets-dest=${outputDirectory}`,
